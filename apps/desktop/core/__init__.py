@@ -1,0 +1,1 @@
+"""Discovery, pairing, sessions and takes. Imports nothing from any host application."""
