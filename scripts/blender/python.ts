@@ -38,7 +38,9 @@ function findInstalledWebsockets(version: string): string {
 /** Copies the pinned websockets release into the core, as pure Python with its licence. */
 export function ensureWebsocketsVendored(): void {
   const version = readPinnedVersion();
-  if (hasVersion(vendoredDirectory, version)) return;
+  if (hasVersion(vendoredDirectory, version)) {
+    return;
+  }
 
   const installedDirectory = findInstalledWebsockets(version);
   // Staged and renamed, so that an interrupted copy is never taken for a complete one.

@@ -1,0 +1,1 @@
+"""The Blender adapter for the desktop core, and its sidebar panel."""

@@ -1,0 +1,71 @@
+"""The phone's live pose and lens on one camera, shown as temporary overrides."""
+
+from __future__ import annotations
+
+from typing import Any
+
+import bpy
+
+from ..core.geometry import Quaternion, Vector
+from ..core.host import LensChannel
+from .actions import list_playing_curves
+from .camera_rig import CameraRig
+from .overrides import apply_overrides, evaluate_originals, read_property, restore_originals
+from .units import LENS_PATHS, convert_lens_to_scene
+
+
+class Hold:
+    def __init__(self, camera_id: str, orientation: Quaternion, position: Vector | None) -> None:
+        self.camera_id = camera_id
+        self.pose = (orientation, position)
+        # The user's values for keyed lens channels, which a frame change would reset.
+        self.lens: dict[LensChannel, float] = {}
+        self._paths: list[str] = []
+        self._rotation_mode: str | None = None
+        self._frame: float = bpy.context.scene.frame_current_final
+        self._applied_state: list[Any] = []
+
+    def apply_to_camera(self, camera: Any) -> None:
+        """Cheap when neither the phone nor Blender has changed anything since the last call."""
+        if self._read_state(camera) == self._applied_state:
+            return
+        self.update_originals(camera)
+        orientation, position = self.pose
+        rig = CameraRig(camera)
+        channels = rig.solve_channels(
+            [rig.sample_current_space()], [orientation], None if position is None else [position]
+        )
+        apply_overrides(camera, {path: rows[:, 0].tolist() for path, rows in channels.items()})
+        for channel, value in self.lens.items():
+            scene_value = convert_lens_to_scene(channel, value)
+            apply_overrides(camera.data, {LENS_PATHS[channel]: scene_value})
+        self._paths = list(channels)
+        self._applied_state = self._read_state(camera)
+
+    def update_originals(self, camera: Any) -> None:
+        """Follow frame and rotation mode changes in the values that a release restores."""
+        frame = bpy.context.scene.frame_current_final
+        if frame != self._frame:
+            self._frame = frame
+            evaluate_originals(camera, self._paths, frame)
+            evaluate_originals(camera.data, [LENS_PATHS[channel] for channel in self.lens], frame)
+        mode = camera.rotation_mode
+        if self._rotation_mode not in (None, mode):
+            # Blender converted the live rotation. Have it convert the artist's instead.
+            camera.rotation_mode = self._rotation_mode
+            restore_originals(camera)
+            camera.rotation_mode = mode
+        self._rotation_mode = mode
+
+    def overrides_keys(self, camera: Any) -> bool:
+        return bool(list_playing_curves(camera, self._paths))
+
+    def _read_state(self, camera: Any) -> list[Any]:
+        return [
+            self.pose,
+            dict(self.lens),
+            bpy.context.scene.frame_current_final,
+            camera.rotation_mode,
+            *(read_property(camera, path) for path in self._paths),
+            *(read_property(camera.data, LENS_PATHS[channel]) for channel in self.lens),
+        ]

@@ -1,0 +1,1 @@
+"""Development tooling. Not part of any plugin."""
