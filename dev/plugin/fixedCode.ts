@@ -1,0 +1,1 @@
+export const FIXED_PAIRING_CODE = '0427';

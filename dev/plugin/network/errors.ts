@@ -1,0 +1,3 @@
+export function isAddressInUseError(error: unknown): boolean {
+  return (error as NodeJS.ErrnoException).code === 'EADDRINUSE';
+}
