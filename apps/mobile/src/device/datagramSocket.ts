@@ -4,7 +4,7 @@ import type { Address, OpenDatagramSocket } from '@link/transport';
 
 type UdpSocket = ReturnType<typeof UdpSockets.createSocket>;
 
-export const SEND_TIMEOUT_MS = 1000;
+export const SEND_TIMEOUT_MS = 500;
 
 function sendDatagram(socket: UdpSocket, text: string, { ip, port }: Address): Promise<void> {
   return new Promise((resolve, reject) => {
