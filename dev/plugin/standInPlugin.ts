@@ -7,7 +7,7 @@ import type { Hello, HostApp, Os, PhoneMessage, Scene } from '@link/messages';
 import type { Unsubscribe } from '@link/transport';
 
 import { startDiscoveryResponder } from './network/discoveryResponder';
-import { hasLoopbackOrNoOrigin, hasServerAddressOrigin } from './network/origin';
+import { hasLoopbackOrNoOrigin, hasServerAddressOrigin, LOOPBACK_IP } from './network/addresses';
 import { listenOnFirstFreePort } from './network/webSocketListener';
 import type { CameraState } from './scene/hostCamera';
 import { HostScene, type CameraOption, type StandInTake } from './scene/hostScene';
@@ -95,7 +95,7 @@ export async function startStandInPlugin(
   options: StandInPluginOptions = {},
 ): Promise<StandInPlugin> {
   const {
-    bindAddress = '127.0.0.1',
+    bindAddress = LOOPBACK_IP,
     port = 0,
     discoveryPort = 0,
     cameras = ['Wide', 'Close-up'],

@@ -1,10 +1,12 @@
+import { formatColor } from './lighting';
 import { SENSOR_WIDTH_MM, type Pixel, type Viewport } from './viewport';
 
-const MIN_BLUR_PX = 0.5;
+/** Props whose blur rounds to the same step share one blur pass. */
+const BLUR_STEP_PX = 0.75;
 const MAX_BLUR_PX = 10;
 
 /** 0 at the focus distance, 1 at infinity and above 1 close to the camera. */
-export function getDefocus({ camera: { lens } }: Viewport, distanceM: number): number {
+function getDefocus({ camera: { lens } }: Viewport, distanceM: number): number {
   return lens.dofOn ? Math.abs(1 - lens.focusM / Math.max(distanceM, Number.EPSILON)) : 0;
 }
 
@@ -13,27 +15,36 @@ export function getBlurPx(viewport: Viewport, distanceM: number): number {
   const confusionMm = focalMm ** 2 / Math.max(1, aperture * (focusM * 1000 - focalMm));
   const confusionPx = (confusionMm / SENSOR_WIDTH_MM) * viewport.width;
   // The square root makes a wide lens's blur visible on a phone and keeps a long lens's readable.
-  return Math.min(MAX_BLUR_PX, 1.5 * Math.sqrt(confusionPx) * getDefocus(viewport, distanceM));
+  const blurPx = 1.5 * Math.sqrt(confusionPx) * getDefocus(viewport, distanceM);
+  return Math.min(MAX_BLUR_PX, Math.floor(blurPx / BLUR_STEP_PX) * BLUR_STEP_PX);
 }
 
-/**
- * Runs `draw` on a layer that is blurred as a whole. A blur costs time for every pixel that it
- * covers, so it is limited to the bounding box of `outline`.
- */
-export function drawBlurred(
+function copyWithBlur(source: Viewport, { context }: Viewport, blurPx: number): void {
+  context.filter = `blur(${blurPx}px)`;
+  context.drawImage(source.context.canvas, 0, 0);
+  context.filter = 'none';
+}
+
+/** Blurs what has been drawn, except the floor near the focus distance. */
+export function blurBackdrop(viewport: Viewport, layer: Viewport): void {
+  layer.clearCanvas();
+  copyWithBlur(viewport, layer, getBlurPx(viewport, Infinity));
+  layer.context.globalCompositeOperation = 'destination-in';
+  layer.fillByElevation((elevationSine) => {
+    const defocus = getDefocus(viewport, viewport.getFloorDistance(elevationSine));
+    return formatColor([0, 0, 0], Math.min(1, 2 * defocus));
+  });
+  layer.context.globalCompositeOperation = 'source-over';
+  viewport.context.drawImage(layer.context.canvas, 0, 0);
+}
+
+/** A blur costs time for each pixel, so it is limited to the bounding box of `outline`. */
+export function drawBlurredLayer(
   viewport: Viewport,
   layer: Viewport,
   blurPx: number,
   outline: Pixel[],
-  draw: (target: Viewport) => void,
 ): void {
-  if (blurPx < MIN_BLUR_PX) {
-    draw(viewport);
-    return;
-  }
-  layer.context.clearRect(0, 0, layer.width, layer.height);
-  draw(layer);
-
   const marginPx = 3 * blurPx;
   const xs = outline.map(([x]) => x);
   const ys = outline.map(([, y]) => y);
@@ -46,7 +57,6 @@ export function drawBlurred(
   context.beginPath();
   context.rect(left, top, right - left, bottom - top);
   context.clip();
-  context.filter = `blur(${blurPx.toFixed(2)}px)`;
-  context.drawImage(layer.context.canvas, 0, 0);
+  copyWithBlur(layer, viewport, blurPx);
   context.restore();
 }

@@ -1,13 +1,51 @@
 import { vec3 } from 'gl-matrix';
 
-import { drawBlurred, getBlurPx, getDefocus } from './depthOfField';
-import { drawBackdrop, drawDistantScenery } from './drawBackdrop';
-import { drawFloorMarkings } from './drawFloor';
+import { blurBackdrop, drawBlurredLayer, getBlurPx } from './depthOfField';
+import { drawBackdrop } from './drawBackdrop';
 import { applyHaze, formatColor } from './lighting';
 import { PROPS, type Prop } from './props';
 import type { Solid } from './solids';
 import { subtract } from './vector';
 import type { Viewport } from './viewport';
+
+interface BlurGroup {
+  blurPx: number;
+  solids: Solid[];
+}
+
+/** In a stack, a solid can only be hidden by one that is closer to the camera's height. */
+function sortSolidsBackToFront(viewport: Viewport, { solids }: Prop): Solid[] {
+  const cameraHeightM = viewport.camera.position[1];
+  function getHeightGap({ bottomM, topM }: Solid): number {
+    return Math.max(bottomM - cameraHeightM, cameraHeightM - topM);
+  }
+  return solids.toSorted(
+    (first, second) =>
+      getHeightGap(second) - getHeightGap(first) ||
+      viewport.getDistance(second.center) - viewport.getDistance(first.center),
+  );
+}
+
+/** Returns the visible solids from back to front. */
+function groupSolidsByBlur(viewport: Viewport): BlurGroup[] {
+  const props = PROPS.toSorted(
+    (first, second) => viewport.getDistance(second.position) - viewport.getDistance(first.position),
+  );
+  const groups: BlurGroup[] = [];
+  for (const prop of props) {
+    const solids = sortSolidsBackToFront(viewport, prop).filter(
+      ({ vertices }) => !viewport.isOutOfView(vertices),
+    );
+    const blurPx = getBlurPx(viewport, viewport.getDistance(prop.position));
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.blurPx === blurPx) {
+      lastGroup.solids.push(...solids);
+    } else if (solids.length > 0) {
+      groups.push({ blurPx, solids });
+    }
+  }
+  return groups;
+}
 
 function drawSolid(viewport: Viewport, { faces, center }: Solid): void {
   const distanceM = viewport.getDistance(center);
@@ -21,57 +59,23 @@ function drawSolid(viewport: Viewport, { faces, center }: Solid): void {
   });
 }
 
-/** In a stack, a solid can only be hidden by one that is closer to the camera's height. */
-function drawProp(viewport: Viewport, { solids }: Prop): void {
-  const cameraHeightM = viewport.camera.position[1];
-  function getHeightGap({ bottomM, topM }: Solid): number {
-    return Math.max(bottomM - cameraHeightM, cameraHeightM - topM);
-  }
-  solids
-    .toSorted(
-      (first, second) =>
-        getHeightGap(second) - getHeightGap(first) ||
-        viewport.getDistance(second.center) - viewport.getDistance(first.center),
-    )
-    .forEach((solid) => drawSolid(viewport, solid));
-}
-
-/** Paints from back to front. */
+/** `layer` is a scratch canvas with the same size and camera as `viewport`. */
 export function drawSet(viewport: Viewport, layer: Viewport): void {
-  const getSoftness = (distanceM: number): number =>
-    Math.min(1, 2 * getDefocus(viewport, distanceM));
+  viewport.clearCanvas();
   drawBackdrop(viewport);
-  drawBlurred(
-    viewport,
-    layer,
-    getBlurPx(viewport, Infinity),
-    [
-      [0, 0],
-      [viewport.width, viewport.height],
-    ],
-    (target) => {
-      drawDistantScenery(target);
-      if (viewport.camera.lens.dofOn) {
-        drawFloorMarkings(target, getSoftness);
-      }
-    },
-  );
-  drawFloorMarkings(viewport, (distanceM) => 1 - getSoftness(distanceM));
-  const props = PROPS.toSorted(
-    (first, second) => viewport.getDistance(second.position) - viewport.getDistance(first.position),
-  );
-  for (const prop of props) {
-    const outline = prop.solids.flatMap(({ faces }) =>
-      faces.flatMap(({ vertices }) => viewport.projectPolygon(vertices)),
-    );
-    if (outline.length > 0) {
-      drawBlurred(
-        viewport,
-        layer,
-        getBlurPx(viewport, viewport.getDistance(prop.position)),
-        outline,
-        (target) => drawProp(target, prop),
-      );
+  if (getBlurPx(viewport, Infinity) > 0) {
+    blurBackdrop(viewport, layer);
+  }
+  for (const { blurPx, solids } of groupSolidsByBlur(viewport)) {
+    if (blurPx === 0) {
+      solids.forEach((solid) => drawSolid(viewport, solid));
+    } else {
+      layer.clearCanvas();
+      solids.forEach((solid) => drawSolid(layer, solid));
+      const outline = solids
+        .flatMap(({ faces }) => faces)
+        .flatMap(({ vertices }) => layer.projectPolygon(vertices));
+      drawBlurredLayer(viewport, layer, blurPx, outline);
     }
   }
 }

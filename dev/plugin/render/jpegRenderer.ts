@@ -21,9 +21,7 @@ export class JpegRenderer {
 
   /** Encodes on a worker thread. Await the result before the next call. */
   renderJpeg(camera: CameraState): Promise<Buffer> {
-    const { canvas } = this.context;
-    this.context.clearRect(0, 0, canvas.width, canvas.height);
     drawSet(new Viewport(this.context, camera), new Viewport(this.layerContext, camera));
-    return canvas.encode('jpeg', JPEG_QUALITY);
+    return this.context.canvas.encode('jpeg', JPEG_QUALITY);
   }
 }

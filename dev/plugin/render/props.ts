@@ -70,7 +70,11 @@ function createCubeStack(x: number, z: number, size: number, color: Color): Prop
 
 /** Trees lie on a sunflower spiral, which scatters them evenly without randomness. */
 function createTree(index: number): Prop {
-  const [x, , z] = addScaled([0, 0, 3], getDirection(index * GOLDEN_ANGLE), 19 + index * 0.7);
+  const [x, , z] = addScaled(
+    [0, 0, 3],
+    getDirection(0.33 + index * GOLDEN_ANGLE),
+    24 + index * 0.8,
+  );
   const height = 4.4 + 1.2 * Math.sin(index * 1.7);
   const crown = { radius: height / 4, topRadius: 0, height, sideCount: 7 };
   return createProp(x, z, [
@@ -79,15 +83,21 @@ function createTree(index: number): Prop {
   ]);
 }
 
+/** Trees there would clutter the outline of the gate and the columns in the wide shot. */
+function isBehindGate({ position: [x, , z] }: Prop): boolean {
+  const azimuth = Math.atan2(-x, -z);
+  return azimuth > -0.1 && azimuth < 1.02;
+}
+
 export const PROPS: Prop[] = [
   createSculpture(0, 0),
   createGate(-0.9, -3.8, CORAL),
-  createStairs(4.9, -1.4, TEAL),
+  createStairs(4.6, -2.4, TEAL),
   createColumn(-5.6, -0.6, 3),
   createColumn(-5.6, -3.8, 3),
   createColumn(-5.6, -7, 3),
-  createPyramid(-2.1, 4, 0.65, TEAL),
-  createCubeStack(3.4, 3.2, 0.62, CORAL),
+  createPyramid(-1.6, 4.1, 0.6, TEAL),
+  createCubeStack(3, 3.4, 0.56, CORAL),
   // These are outside both cameras' first views, so that every pan finds something.
   createPyramid(12, 3, 2.4, AMBER),
   createCubeStack(11, 11.5, 1.7, TEAL),
@@ -96,5 +106,7 @@ export const PROPS: Prop[] = [
   createPyramid(-3.5, 17.5, 1.6, CORAL),
   createStairs(-7.5, 11.5, CORAL),
   createCubeStack(-11, 4.5, 1.8, AMBER),
-  ...Array.from({ length: TREE_COUNT }, (_, index) => createTree(index)),
+  ...Array.from({ length: TREE_COUNT }, (_, index) => createTree(index)).filter(
+    (tree) => !isBehindGate(tree),
+  ),
 ];

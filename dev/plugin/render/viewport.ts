@@ -1,7 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import { vec3 } from 'gl-matrix';
 
-import { rotateVector } from '@motion/quaternion';
+import { lerpVector, rotateVector } from '@motion/quaternion';
 import type { Vec3 } from '@motion/types';
 
 import type { CameraState } from '../scene/hostCamera';
@@ -26,7 +26,7 @@ function clipPolygon(polygon: Vec3[], getSignedDistance: (point: Vec3) => number
     const points = startDistance >= 0 ? [start] : [];
     if (startDistance * endDistance < 0) {
       const crossing = startDistance / (startDistance - endDistance);
-      points.push(vec3.lerp([0, 0, 0], start, end, crossing) as Vec3);
+      points.push(lerpVector(start, end, crossing));
     }
     return points;
   });
@@ -67,22 +67,37 @@ export class Viewport {
     return vec3.distance(point, this.camera.position);
   }
 
+  /** The distance at which a view ray meets the floor; infinite if it never does. */
+  getFloorDistance(elevationSine: number): number {
+    return elevationSine < 0 ? Math.abs(this.camera.position[1] / elevationSine) : Infinity;
+  }
+
+  /** True if all the points are outside the same frustum plane. */
+  isOutOfView(points: Vec3[]): boolean {
+    const viewPoints = points.map((point) => this.toViewSpace(point));
+    return this.frustumPlanes.some((getSignedDistance) =>
+      viewPoints.every((point) => getSignedDistance(point) < 0),
+    );
+  }
+
   /** Returns the outline of the visible part, which is empty if there is none. */
   projectPolygon(polygon: Vec3[]): Pixel[] {
-    const viewPolygon = polygon.map((point): Vec3 => {
-      const offset = subtract(point, this.camera.position);
-      return [
-        vec3.dot(offset, this.right),
-        vec3.dot(offset, this.up),
-        vec3.dot(offset, this.forward),
-      ];
-    });
+    const viewPolygon = polygon.map((point) => this.toViewSpace(point));
     return this.frustumPlanes
       .reduce(clipPolygon, viewPolygon)
       .map(([x, y, depth]) => [
         this.width / 2 + (x / depth) * this.focalPx,
         this.height / 2 - (y / depth) * this.focalPx,
       ]);
+  }
+
+  clearCanvas(): void {
+    this.context.clearRect(0, 0, this.width, this.height);
+  }
+
+  fillCanvas(style: string | CanvasGradient): void {
+    this.context.fillStyle = style;
+    this.context.fillRect(0, 0, this.width, this.height);
   }
 
   tracePolygons(polygons: Vec3[][]): void {
@@ -97,14 +112,14 @@ export class Viewport {
   }
 
   /** Polygons with the same winding are filled as their union. */
-  fillPolygons(polygons: Vec3[][], style: string | CanvasGradient): void {
+  fillPolygons(polygons: Vec3[][], style: string): void {
     this.tracePolygons(polygons);
     this.context.fillStyle = style;
     this.context.fill();
   }
 
-  /** A gradient across the horizon. `getColor` receives the sine of the view ray's elevation. */
-  createElevationGradient(getColor: (elevationSine: number) => string): CanvasGradient {
+  /** Fills the canvas with a gradient. `getColor` receives the sine of the view ray's elevation. */
+  fillByElevation(getColor: (elevationSine: number) => string): void {
     const roll = Math.atan2(this.right[1], this.up[1]);
     const tilt = Math.atan2(this.forward[1], Math.hypot(this.right[1], this.up[1]));
     const radiusPx = Math.hypot(this.width, this.height) / 2;
@@ -116,6 +131,15 @@ export class Viewport {
       const elevation = tilt + Math.atan(((2 * offset - 1) * radiusPx) / this.focalPx);
       gradient.addColorStop(offset, getColor(Math.sin(elevation)));
     }
-    return gradient;
+    this.fillCanvas(gradient);
+  }
+
+  private toViewSpace(point: Vec3): [x: number, y: number, depth: number] {
+    const offset = subtract(point, this.camera.position);
+    return [
+      vec3.dot(offset, this.right),
+      vec3.dot(offset, this.up),
+      vec3.dot(offset, this.forward),
+    ];
   }
 }

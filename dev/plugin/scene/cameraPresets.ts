@@ -16,8 +16,8 @@ function aimCamera(position: Vec3, target: Vec3, focalMm: number, aperture: numb
   };
 }
 
-const WIDE_SHOT = aimCamera([2.6, 2.3, 11], [0, 1.6, 0], 28, 2.8);
-const CLOSE_UP = aimCamera([-5, 1.3, 3.4], [0, 1.6, 0], 70, 2);
+const WIDE_SHOT = aimCamera([2.6, 2.3, 11], [0, 1.9, 0], 28, 2.8);
+const CLOSE_UP = aimCamera([1.07, 1.3, 4.5], [0, 1.5, 0], 50, 1.8);
 
 /** Alternates between the two shots, so neighbouring cameras always differ. */
 export function getInitialCameraState(cameraIndex: number): CameraState {

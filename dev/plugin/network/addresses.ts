@@ -1,5 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 
+export const LOOPBACK_IP = '127.0.0.1';
+
 const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?$/;
 
 /** Browsers always send an Origin, so a request without one is not from a web page. */
