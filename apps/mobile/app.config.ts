@@ -47,8 +47,11 @@ const config: ExpoConfig = {
     // The project template and the libraries' manifests add these; the app uses none of them.
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.CHANGE_WIFI_MULTICAST_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.WAKE_LOCK',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -75,7 +78,8 @@ const config: ExpoConfig = {
       {
         image: resolveAsset('splash-light.png'),
         imageWidth: 128,
-        backgroundColor: '#F2F2F7',
+        // The themes' background colours, so the first screen does not flash.
+        backgroundColor: '#F3F1EC',
         dark: { image: resolveAsset('splash-dark.png'), backgroundColor: '#000000' },
       },
     ],
