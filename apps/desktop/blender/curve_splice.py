@@ -11,6 +11,8 @@ from .curve_split import split_keys
 from .keyframes import (
     BEZIER,
     FREE_HANDLE,
+    LINEAR,
+    TAKE_KEY_TYPE,
     create_linear_keys,
     read_key_field,
     read_keys,
@@ -35,19 +37,15 @@ def find_protected_sides(
         return any(
             (curve.keyframe_points[end_index].co.x - frames[end_index]) * direction > 0
             for curve in camera_curves
-        ) or any(not _ends_with_take(curve, end_index, direction) for curve in replaced_curves)
+        ) or any(not _ends_with_take(curve, end_index) for curve in replaced_curves)
 
     return ProtectedSides(before=is_protected(0, -1), after=is_protected(-1, 1))
 
 
-def _ends_with_take(curve: Any, end_index: int, direction: int) -> bool:
+def _ends_with_take(curve: Any, end_index: int) -> bool:
     """Past an earlier take the camera only rests, and should now rest where the new one ends."""
-    points = curve.keyframe_points
-    return (
-        curve.extrapolation == "CONSTANT"
-        and len(points) > 1
-        and points[end_index].co.x - points[end_index - direction].co.x == direction
-    )
+    end_key = curve.keyframe_points[end_index]
+    return curve.extrapolation == "CONSTANT" and end_key.type == TAKE_KEY_TYPE
 
 
 def splice_keys(curve: Any, take_keys: Any, sides: ProtectedSides, unkeyed_value: float) -> None:
@@ -67,19 +65,22 @@ def splice_keys(curve: Any, take_keys: Any, sides: ProtectedSides, unkeyed_value
         keys = create_linear_keys([first_frame - 1, last_frame + 1], [unkeyed_value] * 2)
     before = keys[(keys["co"][:, 0] < first_frame) & sides.before]
     after = keys[(keys["co"][:, 0] > last_frame) & sides.after]
-    _pin_extrapolation(curve, before, "handle_left", -1)
-    _pin_extrapolation(curve, after, "handle_right", 1)
+    if curve.extrapolation == "LINEAR":
+        if len(before) == 1:
+            _pin_extrapolation(curve, before[0], "handle_left", -1)
+        if len(after):
+            _pin_extrapolation(curve, after[-1], "handle_right", 1)
     keys = np.concatenate([before, take_keys, after])
     _write_with_stable_handles(curve, keys, slice(len(before), len(before) + len(take_keys)))
 
 
-def _pin_extrapolation(curve: Any, side_keys: Any, outer_handle: str, direction: int) -> None:
-    """Keep an end key that now neighbours the take from extrapolating the step to the take."""
-    if curve.extrapolation == "LINEAR" and len(side_keys) == 1:
-        frame = side_keys["co"][0, 0] + direction * _EXTRAPOLATION_HANDLE_FRAMES
-        side_keys[outer_handle] = (frame, curve.evaluate(frame))
-        side_keys["interpolation"] = BEZIER
-        side_keys["handle_types"] = FREE_HANDLE
+def _pin_extrapolation(curve: Any, end_key: Any, outer_handle: str, direction: int) -> None:
+    """A linear end key takes its slope from its neighbour, which may now be a different key."""
+    if end_key["interpolation"] == LINEAR:
+        frame = end_key["co"][0] + direction * _EXTRAPOLATION_HANDLE_FRAMES
+        end_key[outer_handle] = (frame, curve.evaluate(frame))
+        end_key["interpolation"] = BEZIER
+        end_key["handle_types"] = FREE_HANDLE
 
 
 def _write_with_stable_handles(curve: Any, keys: Any, take_slice: slice) -> None:

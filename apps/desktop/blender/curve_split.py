@@ -26,7 +26,6 @@ def split_keys(keys: Any, frame: int, evaluate: Callable[[float], float]) -> Any
     elif before["interpolation"] != BEZIER or not _subdivide_bezier(before, added, keys[index + 1]):
         # An easing such as Bounce cannot be cut in two, so its frames are keyed individually.
         frames = range(math.floor(before["co"][0]) + 1, math.ceil(keys[index + 1]["co"][0]))
-        before["interpolation"] = LINEAR
         baked = create_linear_keys(frames, [evaluate(baked_frame) for baked_frame in frames])
         return np.concatenate([keys[:index], baked, keys[index + 1 :]])
     return keys
@@ -34,13 +33,12 @@ def split_keys(keys: Any, frame: int, evaluate: Callable[[float], float]) -> Any
 
 def _join_with_line(before: Any, added: Any) -> None:
     """Turn the extrapolation after `before`, the former last key, into a segment."""
-    if before["interpolation"] == BEZIER:
+    if before["interpolation"] not in (CONSTANT, LINEAR):
+        before["interpolation"] = BEZIER
         third = (added["co"] - before["co"]) / 3
         before["handle_right"] = before["co"] + third
         added["handle_left"] = added["co"] - third
         added["handle_types"] = FREE_HANDLE
-    elif before["interpolation"] != CONSTANT:
-        before["interpolation"] = LINEAR
 
 
 def _subdivide_bezier(before: Any, added: Any, after: Any) -> bool:

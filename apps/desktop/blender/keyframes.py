@@ -7,8 +7,11 @@ from typing import Any
 import bpy
 import numpy as np
 
-_INTERPOLATIONS = bpy.types.Keyframe.bl_rna.properties["interpolation"].enum_items
+_KEY_PROPERTIES = bpy.types.Keyframe.bl_rna.properties
+_INTERPOLATIONS = _KEY_PROPERTIES["interpolation"].enum_items
 CONSTANT, LINEAR, BEZIER = (_INTERPOLATIONS[key].value for key in ("CONSTANT", "LINEAR", "BEZIER"))
+# Blender's keyframe type for keys on every frame. It also tells a take from the artist's keys.
+TAKE_KEY_TYPE = "JITTER"
 
 _BULK_FIELDS = [
     ("co", "f4", 2),
@@ -39,6 +42,12 @@ def create_linear_keys(frames: Any, values: Any) -> Any:
     keys["interpolation"] = LINEAR
     for name, value in _EASING_DEFAULTS.items():
         keys[name] = value
+    return keys
+
+
+def create_take_keys(frames: range, values: Any) -> Any:
+    keys = create_linear_keys(np.arange(frames.start, frames.stop), values)
+    keys["type"] = _KEY_PROPERTIES["type"].enum_items[TAKE_KEY_TYPE].value
     return keys
 
 

@@ -18,7 +18,7 @@ from .actions import (
 )
 from .camera_rig import TRANSFORM_PATHS, CameraRig
 from .curve_splice import ProtectedSides, find_protected_sides, splice_keys
-from .keyframes import create_linear_keys, write_keys
+from .keyframes import create_take_keys, write_keys
 from .overrides import read_original
 from .timeline import MAX_FRAME
 from .units import LENS_PATHS, convert_lens_to_scene
@@ -48,14 +48,13 @@ class TakeWriter:
             for channel, values in take.lens.items()
         }
         sides = _find_camera_sides(camera, frames, transform, lens)
-        frame_numbers = np.arange(frames.start, frames.stop)
         transform_channels = [
-            _Channel(path, index, create_linear_keys(frame_numbers, values), original)
+            _Channel(path, index, create_take_keys(frames, values), original)
             for path, rows in transform.items()
             for index, (values, original) in enumerate(zip(rows, read_original(camera, path)))
         ]
         lens_channels = [
-            _Channel(path, 0, create_linear_keys(frame_numbers, values), values[0])
+            _Channel(path, 0, create_take_keys(frames, values), values[0])
             for path, values in lens.items()
         ]
 
