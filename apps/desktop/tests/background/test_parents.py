@@ -1,0 +1,86 @@
+import bpy
+from mathutils import Matrix
+
+from desktop.tests.blender_case import (
+    AddonTestCase,
+    add_object,
+    compute_expected_matrix,
+    create_handheld_keys,
+    evaluate_matrices,
+    insert_keys,
+)
+
+
+class ParentTest(AddonTestCase):
+    def add_animated_parent(self, child, data=None):
+        parent = add_object("Rig", data)
+        insert_keys(parent, "location", {1: (1, 2, 0), 30: (-3, 4, 1)})
+        insert_keys(parent, "rotation_euler", {1: (0.1, 0.2, 0.7), 30: (0.4, -0.3, 2.5)})
+        insert_keys(parent, "scale", {1: (2, 2, 2), 30: (0.5, 0.5, 0.5)})
+        child.parent = parent
+        child.matrix_parent_inverse = Matrix.Translation((0, 1, 0)) @ Matrix.Rotation(0.3, 4, "Z")
+        return parent
+
+    def test_static_turned_and_scaled_parent(self):
+        self.add_animated_parent(self.camera).animation_data_clear()
+        self.assert_records_exactly(create_handheld_keys())
+
+    def test_animated_parent_and_grandparent(self):
+        self.add_animated_parent(self.add_animated_parent(self.camera))
+        self.assert_records_exactly(create_handheld_keys(), start=5)
+
+    def test_constrained_parent(self):
+        self.add_animated_parent(bpy.data.objects["Cube"])
+        self.camera.parent = add_object("Head")
+        self.camera.parent.constraints.new("COPY_TRANSFORMS").target = bpy.data.objects["Cube"]
+        self.assert_records_exactly(create_handheld_keys())
+
+    def test_bone_parent(self):
+        rig = self.add_animated_parent(self.camera, bpy.data.armatures.new("Rig"))
+        bpy.context.view_layer.objects.active = rig
+        bpy.ops.object.mode_set(mode="EDIT")
+        rig.data.edit_bones.new("Arm").tail = (0, 1, 0.2)
+        bpy.ops.object.mode_set(mode="POSE")
+        insert_keys(rig.pose.bones["Arm"], "location", {1: (0, 0, 0), 24: (1, 2, 0)})
+        self.camera.parent_type = "BONE"
+        self.camera.parent_bone = "Arm"
+        self.assert_records_exactly(create_handheld_keys())
+
+    def test_parent_is_unchanged(self):
+        parent = self.add_animated_parent(self.camera)
+        expected = evaluate_matrices(parent, range(1, 31))
+        self.record_take(create_handheld_keys(), start=5)
+        self.assert_same_pose(parent.matrix_basis, expected[5])
+        self.assert_motion(parent, expected)
+
+    def test_uneven_scale_cancelled_by_the_parent_inverse(self):
+        self.camera.parent = bpy.data.objects["Cube"]
+        self.camera.parent.scale = (1, 2, 3)
+        self.camera.matrix_parent_inverse = self.camera.parent.matrix_basis.inverted()
+        self.assert_records_exactly(create_handheld_keys())
+
+    def test_scale_that_turns_uneven_fails_the_whole_take(self):
+        self.camera.parent = add_object("Rig")
+        insert_keys(self.camera.parent, "scale", {10: (1, 1, 1), 20: (1, 2, 1)})
+        self.scene.frame_set(1)
+        self.assertIn("unevenly scaled", self.phone.record_take(create_handheld_keys())["reason"])
+        self.assertIsNone(self.camera.animation_data)
+        self.assertEqual(len(bpy.data.actions), 1)
+
+    def test_live_pose_stays_in_world_space_when_the_parent_moves(self):
+        self.add_animated_parent(self.camera)
+        key = create_handheld_keys()[-1]
+        expected = compute_expected_matrix(evaluate_matrices(self.camera, [1])[1], key)
+        self.phone.send_pose(key[:4], key[4:7])
+        self.phone.request("scrub", frame=20)
+        self.assert_same_pose(self.get_camera_matrix(), expected)
+
+    def test_keyed_camera_and_parent_disabled_in_viewports(self):
+        parent = self.add_animated_parent(self.camera)
+        insert_keys(self.camera, "location", {1: (0, 0, 0), 30: (4, 0, 1)})
+        framing = evaluate_matrices(self.camera, [10, 1])[10]
+        self.scene.camera = None
+        self.camera.hide_viewport = parent.hide_viewport = True
+        self.record_take(create_handheld_keys(), start=10)
+        self.camera.hide_viewport = parent.hide_viewport = False
+        self.assert_take_on_timeline(framing, create_handheld_keys(), start=10)
