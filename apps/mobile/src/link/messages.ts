@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { TakeKey } from '@motion/keySampler';
 import type { Quat, Vec3 } from '@motion/types';
 
 import { MAX_CAMERAS, truncateName } from './limits';
@@ -74,6 +75,8 @@ const pluginMessageSchema = v.variant('t', [
   v.object({ t: v.literal('take.failed'), take: v.string(), reason: v.string() }),
 ]);
 
+const pluginTextSchema = v.pipe(v.string(), v.parseJson(), pluginMessageSchema);
+
 export type HostApp = v.InferOutput<typeof hostAppSchema>;
 export type Os = v.InferOutput<typeof osSchema>;
 export type Hello = v.InferOutput<typeof helloSchema>;
@@ -83,7 +86,7 @@ export type PluginMessage = v.InferOutput<typeof pluginMessageSchema>;
 
 export type Lens = Pick<SceneCamera, 'focalMm' | 'dofOn' | 'aperture' | 'focusM'>;
 export type TrackingMode = 'rot' | 'rot+pos';
-export type TakeKey = [...q: Quat, ...p: Vec3, focalMm: number, aperture: number, focusM: number];
+export type { TakeKey };
 
 export type PhoneMessage =
   | { t: 'pair'; code: string; phone: string; name: string }
@@ -105,4 +108,7 @@ export function parsePluginMessage(text: string): PluginMessage | null {
   return result.success ? result.output : null;
 }
 
-const pluginTextSchema = v.pipe(v.string(), v.parseJson(), pluginMessageSchema);
+/** Six decimals resolve 0.0001° and 1 µm, and halve the size of a message. */
+export function roundForWire<Values extends number[]>(values: Values): Values {
+  return values.map((value) => Math.round(value * 1e6) / 1e6) as Values;
+}
