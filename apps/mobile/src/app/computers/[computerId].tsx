@@ -1,0 +1,1 @@
+export { ComputerSheet as default } from '@features/connect/ComputerSheet';

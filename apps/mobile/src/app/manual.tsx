@@ -1,0 +1,1 @@
+export { ManualConnectionSheet as default } from '@features/connect/ManualConnectionSheet';

@@ -1,0 +1,1 @@
+export { PairingSheet as default } from '@features/connect/PairingSheet';

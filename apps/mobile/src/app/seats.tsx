@@ -1,0 +1,1 @@
+export { SeatChoiceSheet as default } from '@features/account/SeatChoiceSheet';

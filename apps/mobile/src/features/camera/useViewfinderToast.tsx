@@ -1,0 +1,52 @@
+import { createToastHook } from '@gluestack-ui/toast';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { space, ViewfinderContext } from '@shared/theme';
+import { Banner, type BannerContent } from '@shared/ui/Banner';
+
+const DURATION_MS = 4000;
+const MAX_TOAST_WIDTH = 320;
+/** The height of the tab bar and the controls that the toast floats above. */
+const BOTTOM_CLEARANCE = { landscape: 112, portrait: 240 };
+
+// The library passes animation props to this wrapper, and hides no toast without one.
+function ToastContainer({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.container}>{children}</View>;
+}
+
+function Toast(content: BannerContent): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const layout = {
+    width: Math.min(MAX_TOAST_WIDTH, width - 2 * space.sm),
+    marginBottom: width > height ? BOTTOM_CLEARANCE.landscape : BOTTOM_CLEARANCE.portrait,
+  };
+  return (
+    <ViewfinderContext value>
+      <View style={layout}>
+        <Banner {...content} />
+      </View>
+    </ViewfinderContext>
+  );
+}
+
+const useToast = createToastHook(ToastContainer, ToastContainer);
+
+/** Returns a function that replaces the current toast. Passing null only hides it. */
+export function useViewfinderToast(): (content: BannerContent | null) => void {
+  const toast = useToast();
+  return (content) => {
+    toast.closeAll();
+    if (content) {
+      toast.show({
+        placement: 'bottom',
+        duration: DURATION_MS,
+        render: () => <Toast {...content} />,
+      });
+    }
+  };
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'none' },
+});

@@ -1,0 +1,55 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Sheet } from '@shared/ui/Sheet';
+import { StatusText } from '@shared/ui/StatusText';
+import { ThemedText } from '@shared/ui/ThemedText';
+import { navigateBack, PATHS } from '@shell/navigation/paths';
+
+import { CodeField } from './CodeField';
+import { formatAddress } from './computerList';
+import { ConnectFailureBanner } from './ConnectFailureBanner';
+import { CODE_LENGTH, extractDigits, parseAddress } from './inputParsing';
+import { useConnect } from './useConnect';
+
+/** Holds no socket while it waits: each code opens its own, so the sheet never goes stale. */
+export function PairingSheet(): ReactElement {
+  const { name, ip, port } = useLocalSearchParams();
+  const address = parseAddress(String(ip), String(port));
+  const { pendingRequest, failedAttempt, connect, openPairing } = useConnect('sheet');
+  const [code, setCode] = useState('');
+  const [hasTooManyDigits, setHasTooManyDigits] = useState(false);
+
+  if ('errors' in address) {
+    return <Redirect href={PATHS.manualConnection} />;
+  }
+
+  const handleTextChange = async (text: string): Promise<void> => {
+    if (pendingRequest) {
+      return;
+    }
+    const digits = extractDigits(text);
+    setHasTooManyDigits(digits.length > CODE_LENGTH);
+    setCode(digits.length > CODE_LENGTH ? '' : digits);
+    if (digits.length === CODE_LENGTH) {
+      await connect({ address, code: digits });
+      setCode('');
+    }
+  };
+
+  return (
+    <Sheet title={`Pair with ${String(name || address.ip)}`} onClose={navigateBack}>
+      <CodeField code={code} onChangeText={(text) => void handleTextChange(text)} />
+      {hasTooManyDigits && <StatusText isError message="The code has exactly 4 digits." />}
+      {failedAttempt && <ConnectFailureBanner {...failedAttempt} onPairAgain={openPairing} />}
+      <ThemedText variant="detail" color="muted">
+        {pendingRequest
+          ? 'Checking the code with '
+          : 'Enter the 4-digit code from the plugin panel on '}
+        <ThemedText variant="readout" color="muted">
+          {formatAddress(address)}
+        </ThemedText>
+      </ThemedText>
+    </Sheet>
+  );
+}
