@@ -20,7 +20,7 @@ import {
 } from './session/authenticator';
 import { ConnectionManager } from './session/connectionManager';
 
-const TIMEOUT_CHECK_INTERVAL_MS = 100;
+export const TIMEOUT_CHECK_INTERVAL_MS = 100;
 
 export interface StandInPluginOptions {
   /** Default: 127.0.0.1. */

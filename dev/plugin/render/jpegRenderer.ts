@@ -14,7 +14,7 @@ export class JpegRenderer {
 
   constructor(aspect: number) {
     const height = Math.round(Math.min(MAX_HEIGHT_PX, MAX_WIDTH_PX / aspect));
-    const width = Math.round(height * aspect);
+    const width = Math.round(Math.min(MAX_WIDTH_PX, MAX_HEIGHT_PX * aspect));
     this.context = createCanvas(width, height).getContext('2d');
     this.layerContext = createCanvas(width, height).getContext('2d');
   }

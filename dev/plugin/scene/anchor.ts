@@ -1,13 +1,9 @@
 import { getHeading } from '@motion/heading';
+import type { Pose } from '@motion/pose';
 import { invert, multiply, rotateVector } from '@motion/quaternion';
-import type { Quat, Vec3 } from '@motion/types';
+import type { Quat } from '@motion/types';
 
 import { addScaled } from '../render/vector';
-
-export interface Transform {
-  orientation: Quat;
-  position: Vec3;
-}
 
 /** A camera's world transform at the moment the phone took hold of it. */
 export class Anchor {
@@ -15,12 +11,12 @@ export class Anchor {
   drivesPosition = false;
   private readonly heading: Quat;
 
-  constructor(private readonly origin: Transform) {
+  constructor(private readonly origin: Pose) {
     this.heading = getHeading(origin.orientation);
   }
 
   /** Converts a pose relative to the phone's origin into a world transform. */
-  resolvePose({ orientation, position }: Transform): Transform {
+  resolvePose({ orientation, position }: Pose): Pose {
     this.drivesPosition ||= position.some((offset) => offset !== 0);
     const norm = Math.hypot(...orientation);
     const rotation = orientation.map((component) => component / norm) as Quat;

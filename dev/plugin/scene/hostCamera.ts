@@ -1,8 +1,9 @@
 import { truncateName } from '@link/limits';
 import type { Lens, SceneCamera, TakeKey } from '@link/messages';
+import type { Pose } from '@motion/pose';
 import type { Quat, Vec3 } from '@motion/types';
 
-import { Anchor, type Transform } from './anchor';
+import { Anchor } from './anchor';
 import { KeyTrack } from './keyTrack';
 import type { Timeline } from './timeline';
 
@@ -12,7 +13,7 @@ const LENS_CHANNELS = [
   { field: 'focusM', keyIndex: 9 },
 ] as const;
 
-export interface CameraState extends Transform {
+export interface CameraState extends Pose {
   lens: Lens;
 }
 
@@ -29,7 +30,7 @@ export class HostCamera {
   /** As in a 3D application, a lens edit overrides the lens keys on the frame where it was made. */
   private lensEditFrame: number | null = null;
   private anchor: Anchor | null = null;
-  private hold: { transform: Transform; poseFocalMm: number } | null = null;
+  private hold: { transform: Pose; poseFocalMm: number } | null = null;
 
   constructor(
     readonly id: string,
@@ -81,7 +82,7 @@ export class HostCamera {
     return this.anchor;
   }
 
-  applyPose(pose: Transform, poseFocalMm: number): void {
+  applyPose(pose: Pose, poseFocalMm: number): void {
     const { lens } = this.getState();
     // The first pose of a hold only sets the baseline for `poseFocalMm`.
     const hasZoomed = this.hold !== null && this.hold.poseFocalMm !== poseFocalMm;

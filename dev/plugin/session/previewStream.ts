@@ -5,6 +5,11 @@ import type { HostScene } from '../scene/hostScene';
 
 const MIN_JPEG_INTERVAL_MS = Math.ceil(1000 / 24);
 
+/** A JSON replacer that hides changes of much less than a pixel. */
+function roundNumbers(_key: string, value: unknown): unknown {
+  return typeof value === 'number' ? Math.round(value * 1e5) : value;
+}
+
 /** Sends one socket a JPEG whenever the view has changed and the phone has asked for more. */
 export class PreviewStream {
   private readonly renderer: JpegRenderer;
@@ -30,7 +35,7 @@ export class PreviewStream {
       return;
     }
     const view = camera.getState();
-    const viewJson = JSON.stringify([camera.id, view]);
+    const viewJson = JSON.stringify([camera.id, view], roundNumbers);
     if (viewJson === this.sentViewJson) {
       return;
     }

@@ -1,0 +1,36 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { startStandInPlugin, TIMEOUT_CHECK_INTERVAL_MS } from '../dev/plugin/standInPlugin';
+import { defineConformanceTests } from './conformance/suite';
+
+defineConformanceTests(async (ports) => {
+  let nowMs = 0;
+  const plugin = await startStandInPlugin({ ...ports, clock: { getMonotonicMs: () => nowMs } });
+
+  function getCameraSnapshot({ id }: { id: string }) {
+    const { orientation, position, lens } = plugin.getCameraState(id);
+    return {
+      id,
+      orientation,
+      position,
+      focalMm: lens.focalMm,
+      keyedFrames: plugin.getKeyedFrames(id),
+    };
+  }
+
+  return {
+    port: plugin.port,
+    discoveryPort: plugin.discoveryPort,
+    getState: async () => ({
+      code: plugin.getCode(),
+      cameras: plugin.getScene().cameras.map(getCameraSnapshot),
+    }),
+    issueNewCode: async () => plugin.issueNewCode(),
+    advanceClock: async (seconds) => {
+      nowMs += seconds * 1000;
+      // Timers of equal duration fire in order, so the plugin's check runs before this resolves.
+      await delay(TIMEOUT_CHECK_INTERVAL_MS);
+    },
+    stop: plugin.stop,
+  };
+});
