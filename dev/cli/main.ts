@@ -25,6 +25,7 @@ function startPlugin(bindAddress: string): Promise<StandInPlugin> {
     tokenStore: pairingFile,
     code: FIXED_PAIRING_CODE,
     isCodeFixed: true,
+    previewHeightPx: 720,
   });
 }
 

@@ -39,6 +39,8 @@ export interface StandInPluginOptions {
   cameras?: CameraOption[];
   fps?: number;
   aspect?: number;
+  /** Default: 540. Smaller pictures take less processor time. */
+  previewHeightPx?: number;
   /** The first pairing code. Default: random. */
   code?: string;
   /** Keeps `code` after a pairing, and accepts it again 10 s after a lockout. */
@@ -101,6 +103,7 @@ export async function startStandInPlugin(
     cameras = ['Wide', 'Close-up'],
     fps = 24,
     aspect = 16 / 9,
+    previewHeightPx = 540,
     code = generateCode(),
     isCodeFixed = false,
     tokenStore = new Map<string, string>(),
@@ -108,7 +111,7 @@ export async function startStandInPlugin(
   } = options;
 
   const hello = buildHello(options);
-  const scene = new HostScene(fps, aspect);
+  const scene = new HostScene(fps, aspect, previewHeightPx);
   scene.setCameras(cameras);
   const authenticator = new Authenticator({ code, isCodeFixed, tokenStore, clock });
   const messageListeners = new Set<(message: PhoneMessage) => void>();

@@ -10,7 +10,7 @@ const camera = getInitialCameraState(0);
 const shallowLens = { ...camera.lens, dofOn: true, aperture: 1.2, focusM: 0.5 };
 
 function renderJpeg(changes: Partial<CameraState> = {}, aspect = 16 / 9) {
-  return new JpegRenderer(aspect).renderJpeg({ ...camera, ...changes });
+  return new JpegRenderer(aspect, 540).renderJpeg({ ...camera, ...changes });
 }
 
 it.each([
@@ -32,7 +32,7 @@ it('ignores aperture and focus while depth of field is off', async () => {
 });
 
 it('leaves nothing of one picture in the next', async () => {
-  const renderer = new JpegRenderer(16 / 9);
+  const renderer = new JpegRenderer(16 / 9, 540);
   await renderer.renderJpeg({ ...getInitialCameraState(1), lens: shallowLens });
   expect((await renderer.renderJpeg(camera)).equals(await renderJpeg())).toBe(true);
 });

@@ -4,17 +4,17 @@ import type { CameraState } from '../scene/hostCamera';
 import { drawSet } from './drawSet';
 import { Viewport } from './viewport';
 
-const MAX_WIDTH_PX = 960;
-const MAX_HEIGHT_PX = 540;
 const JPEG_QUALITY = 88;
 
 export class JpegRenderer {
   private readonly context: SKRSContext2D;
   private readonly layerContext: SKRSContext2D;
 
-  constructor(aspect: number) {
-    const height = Math.round(Math.min(MAX_HEIGHT_PX, MAX_WIDTH_PX / aspect));
-    const width = Math.round(Math.min(MAX_WIDTH_PX, MAX_HEIGHT_PX * aspect));
+  /** The picture fits in a 16:9 box of `maxHeightPx`. */
+  constructor(aspect: number, maxHeightPx: number) {
+    const maxWidthPx = (maxHeightPx * 16) / 9;
+    const height = Math.round(Math.min(maxHeightPx, maxWidthPx / aspect));
+    const width = Math.round(Math.min(maxWidthPx, maxHeightPx * aspect));
     this.context = createCanvas(width, height).getContext('2d');
     this.layerContext = createCanvas(width, height).getContext('2d');
   }

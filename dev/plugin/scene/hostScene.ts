@@ -28,6 +28,7 @@ export class HostScene {
   constructor(
     fps: number,
     readonly aspect: number,
+    readonly previewHeightPx: number,
   ) {
     this.timeline = new Timeline(fps);
   }

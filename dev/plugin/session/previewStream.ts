@@ -22,7 +22,7 @@ export class PreviewStream {
     private readonly scene: HostScene,
     private readonly sendJpeg: (jpeg: Buffer) => void,
   ) {
-    this.renderer = new JpegRenderer(scene.aspect);
+    this.renderer = new JpegRenderer(scene.aspect, scene.previewHeightPx);
   }
 
   setJpegLimit(jpegLimit: number): void {
