@@ -28,7 +28,8 @@ class BlenderHost:
         self._cameras = CameraRegistry()
         self._take_writer = TakeWriter()
         self._hold: Hold | None = None
-        self._plays_past_end = False
+        self._is_playing_take = False
+        self._needs_lens_undo_step = False
         self.preview_problem: str | None = None
 
     def get_scene(self) -> SceneInfo:
@@ -57,14 +58,17 @@ class BlenderHost:
     def set_frame(self, frame: int) -> None:
         timeline.set_frame(frame)
 
-    def start_playback(self, *, past_end: bool) -> None:
-        self._plays_past_end = past_end
-        if past_end:
+    def start_playback(self, *, for_take: bool) -> None:
+        self._is_playing_take = for_take
+        if for_take:
+            # Without a step of its own, undoing the take would also undo the lens chosen for it.
+            if self._needs_lens_undo_step:
+                self._push_undo_step("Dollyhand Lens")
             timeline.extend_playback_range()
         timeline.start_playback()
 
     def stop_playback(self) -> None:
-        self._plays_past_end = False
+        self._is_playing_take = False
         timeline.stop_playback()
 
     def get_camera_pose(self, camera_id: str) -> Pose:
@@ -92,6 +96,7 @@ class BlenderHost:
                 self._hold.lens[channel] = value
             else:
                 write_property(camera_data, path, convert_lens_to_scene(channel, value))
+                self._needs_lens_undo_step = True
         self.reapply_overrides()
 
     def write_take(self, take: Take) -> str:
@@ -107,7 +112,7 @@ class BlenderHost:
         if self._hold:
             self._hold.lens.clear()
         timeline.set_frame(take.start_frame)
-        bpy.ops.ed.undo_push(message=name)
+        self._push_undo_step(name)
         self.reapply_overrides()
         return name
 
@@ -125,7 +130,7 @@ class BlenderHost:
 
     def reapply_overrides(self) -> None:
         """Put back what a frame change or a save has reset. May raise RefusalError."""
-        if self._plays_past_end:
+        if self._is_playing_take:
             timeline.extend_playback_range()
         if self._hold:
             self._hold.apply_to_camera(self._cameras.get_camera(self._hold.camera_id))
@@ -149,6 +154,10 @@ class BlenderHost:
     def keep_framing(self) -> None:
         if self._hold:
             discard_originals(self._cameras.get_camera(self._hold.camera_id))
+
+    def _push_undo_step(self, name: str) -> None:
+        bpy.ops.ed.undo_push(message=name)
+        self._needs_lens_undo_step = False
 
 
 def _describe_camera(camera_id: str, camera: Any, scene_problem: str | None) -> CameraInfo:

@@ -85,7 +85,9 @@ def _draw_addresses(layout: Any, server: Server) -> None:
     column.label(text=f"Port  {server.port}")
     if server.discovery.port is None:
         _draw_notice(
-            layout, "Another program is answering phones that search. Connect to this one manually."
+            layout,
+            "Phones can't find this Blender while another program has the discovery port. "
+            "Connect manually.",
         )
 
 

@@ -77,8 +77,8 @@ class Host(Protocol):
 
     def set_frame(self, frame: int) -> None: ...
 
-    def start_playback(self, *, past_end: bool) -> None:
-        """Play in real time. With `past_end`, continue after the last frame instead of looping."""
+    def start_playback(self, *, for_take: bool) -> None:
+        """Play in real time. For a take, continue after the last frame instead of looping."""
 
     def stop_playback(self) -> None: ...
 

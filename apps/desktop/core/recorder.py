@@ -70,7 +70,8 @@ class Recorder:
         self._host.set_frame(start_frame)
         anchor = self._control.ensure_anchor()
         self._buffer = TakeBuffer(take_id, camera_id, start_frame, fps, anchor)
-        self._host.start_playback(past_end=True)
+        self._reporter.is_take_running = True
+        self._host.start_playback(for_take=True)
 
     def _continue_take(self, buffer: TakeBuffer, message: Message) -> None:
         if message["t"] == "take.keys":
@@ -100,6 +101,7 @@ class Recorder:
 
     def _stop_recording(self, buffer: TakeBuffer) -> None:
         self._buffer = None
+        self._reporter.is_take_running = False
         self._host.stop_playback()
         self._host.set_frame(buffer.start_frame)
 

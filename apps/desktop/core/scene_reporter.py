@@ -27,6 +27,7 @@ class SceneReporter:
         self._next_scan_time = 0.0
         self._sent_scene: Message | None = None
         self._sent_playhead: Playhead | None = None
+        self.is_take_running = False
         self.lens = LensTracker()
         self.scene = self.scan_scene()
 
@@ -54,10 +55,11 @@ class SceneReporter:
         selected = self.find_selected_camera()
         cameras = list(self.scene.cameras[:MAX_CAMERA_COUNT])
         if selected:
-            # The phone puts reported lens values into its keys, where a playing zoom could not
-            # be told from the user's own. So they are reported only while the scene is paused.
-            if not self.lens.values or not self._host.get_playhead().is_playing:
-                self.lens.record_report(selected.lens)
+            # The phone repeats reported lens values, and a late copy of a playing zoom could not
+            # be told from the user's own. So they are reported only while the scene is at rest.
+            is_running = self.is_take_running or self._host.get_playhead().is_playing
+            if not self.lens.values or not is_running:
+                self.lens.merge_values(selected.lens)
             if not any(camera is selected for camera in cameras):
                 cameras[-1] = selected
         message = {

@@ -64,8 +64,7 @@ class Session:
             "take.end": self._recorder.handle_message,
         }
         connection.allow_session_messages()
-        if self._reporter.find_selected_camera() is None:
-            control.select_camera(self._reporter.scene.active_camera_id)
+        self._replace_missing_camera()
         self._reporter.report_scene()
         self._reporter.report_playhead()
 
@@ -126,11 +125,19 @@ class Session:
     def _report_changes(self) -> None:
         if self._reporter.is_scan_due:
             self._reporter.scan_scene()
-            self._reporter.report_scene()
             camera = self._reporter.find_selected_camera()
             if problem := (camera.problem if camera else CAMERA_MISSING):
                 self.reclaim_camera(problem)
+            self._replace_missing_camera()
+            self._reporter.report_scene()
         self._reporter.report_playhead()
+
+    def _replace_missing_camera(self) -> None:
+        scene = self._reporter.scene
+        active_camera = scene.find_camera(scene.active_camera_id)
+        if active_camera and not self._reporter.find_selected_camera():
+            self._control.select_camera(active_camera.id)
+            self._reporter.report_selection()
 
     def _send_preview(self) -> None:
         if self._sent_jpeg_count >= self._jpeg_limit or self._connection.has_unsent_data:
@@ -182,7 +189,7 @@ class Session:
         if self.is_recording:
             return
         if message["t"] == "play":
-            self._host.start_playback(past_end=False)
+            self._host.start_playback(for_take=False)
         elif message["t"] == "pause":
             self._host.stop_playback()
         else:

@@ -73,7 +73,7 @@ class FakeHost:
         self._clock = clock
         self._frame = 1
         self._play_start_time = None
-        self._plays_past_end = False
+        self._is_playing_take = False
         self.cameras = {
             "camera-1": create_camera("Wide", (0, 0, 0, 1), (0, 1.6, 5), 35),
             "camera-2": create_camera("Close", (0, 0.5**0.5, 0, 0.5**0.5), (3, 1, 0), 85),
@@ -102,17 +102,17 @@ class FakeHost:
         if self._play_start_time is None:
             return Playhead(self._frame, False)
         frame = self._frame + int((self._clock() - self._play_start_time) * self.fps)
-        return Playhead(frame if self._plays_past_end else (frame - 1) % 240 + 1, True)
+        return Playhead(frame if self._is_playing_take else (frame - 1) % 240 + 1, True)
 
     def set_frame(self, frame):
         self._frame = frame
         if self._play_start_time is not None:
             self._play_start_time = self._clock()
 
-    def start_playback(self, *, past_end):
+    def start_playback(self, *, for_take):
         self.stop_playback()
         self._play_start_time = self._clock()
-        self._plays_past_end = past_end
+        self._is_playing_take = for_take
 
     def stop_playback(self):
         self._frame = self.get_playhead().frame

@@ -26,6 +26,16 @@ class UndoTest(AddonTestCase):
         bpy.ops.ed.undo()
         self.assert_take_on_timeline(self.framing, create_handheld_keys())
 
+    def test_undo_returns_to_the_lens_at_the_start_of_the_take(self):
+        self.phone.change_lens(focalMm=85)
+        self.phone.begin_take()
+        self.phone.change_lens(focalMm=120)
+        self.phone.send_keys([create_key(focal_mm=85), create_key(focal_mm=120)])
+        self.phone.end_take(2)
+        bpy.ops.ed.undo()
+        self.assertEqual((self.camera.data.lens, len(bpy.data.actions)), (85, 0))
+        self.assert_same_pose(self.get_camera_matrix(), self.framing)
+
     def test_redo_brings_the_take_back(self):
         self.phone.record_take(create_handheld_keys())
         bpy.ops.ed.undo()
@@ -79,9 +89,10 @@ class InterruptedTakeTest(AddonTestCase):
         self.assert_take_fails_whole("no longer in the scene")
 
     def test_opening_another_file(self):
+        previous_id = self.phone.scene["selected"]
         bpy.ops.wm.open_mainfile(filepath=self.path)
         self.assert_take_fails_whole("Another file")
-        self.phone.request("select", camera="stale")
+        self.phone.wait_until(lambda: self.phone.scene["selected"] not in (None, previous_id))
         self.assert_records_exactly(create_handheld_keys())
 
     def test_saving_does_not_disturb_the_take(self):

@@ -1,9 +1,12 @@
+from dataclasses import replace
 from unittest import mock
 
 import bpy
 
 from desktop.blender import panel
+from desktop.blender.host import BlenderHost
 from desktop.blender.runtime import plugin
+from desktop.core.server import Server
 from desktop.tests.blender_case import AddonTestCase
 
 
@@ -14,7 +17,8 @@ def draw_panel_text():
     with mock.patch.object(panel, "bpy", context=context):
         panel.DollyhandPanel.draw(instance, context)
     calls = instance.layout.mock_calls
-    return "\n".join(text for call in calls for text in (*call.args, call.kwargs.get("text", "")))
+    texts = (text for call in calls for text in (*call.args, call.kwargs.get("text")))
+    return "\n".join(filter(None, texts))
 
 
 class PanelTest(AddonTestCase):
@@ -23,6 +27,16 @@ class PanelTest(AddonTestCase):
         self.assertIn("Connected: Test phone", text)
         self.assertIn("  ".join(plugin.server.authenticator.code), text)
         self.assertIn(f"IP  127.0.0.1\nPort  {plugin.server.port}", text)
+
+    def test_taken_ports_are_explained_and_the_next_one_works(self):
+        port, discovery_port = plugin.server.port, plugin.server.discovery.port
+        plugin.settings = replace(plugin.settings, port=port, discovery_port=discovery_port)
+        bpy.ops.dollyhand.stop()
+        self.addCleanup(Server(BlenderHost(), plugin.settings).close)
+        bpy.ops.dollyhand.start()
+        self.pair_phone()
+        self.assertGreater(self.phone.hello["port"], port)
+        self.assertIn(f"Port  {self.phone.hello['port']}\nPhones can't find", draw_panel_text())
 
     def test_stopped_panel_offers_only_start(self):
         bpy.ops.dollyhand.stop()

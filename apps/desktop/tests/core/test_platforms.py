@@ -3,13 +3,14 @@
 import errno
 import os
 import socket
+import sys
 import unittest
 from pathlib import Path
 from unittest import mock
 
 from desktop.core.discovery import DiscoveryResponder
 from desktop.core.sockets import bind_socket, open_listener
-from desktop.core.system import get_config_directory, get_os_name
+from desktop.core.system import get_config_directory, get_os_name, list_network_addresses
 
 
 class WindowsSocketTest(unittest.TestCase):
@@ -50,3 +51,16 @@ class SystemTest(unittest.TestCase):
         for platform, values in expected.items():
             with self.subTest(platform), mock.patch("sys.platform", platform):
                 self.assertEqual((get_os_name(), get_config_directory()), values)
+
+    def test_windows_lists_every_adapter_but_loopback(self):
+        entry = ("Studio-PC", [], ["192.168.1.20", "127.0.0.1", "172.20.10.2"])
+        with mock.patch("sys.platform", "win32"), mock.patch("socket.gethostbyname_ex") as lookup:
+            lookup.return_value = entry
+            self.assertEqual(list_network_addresses(), ["192.168.1.20", "172.20.10.2"])
+
+    @unittest.skipIf(sys.platform == "win32", "Windows has no fcntl module")
+    @mock.patch("socket.if_nameindex", return_value=[(1, "utun0"), (2, "en0")])
+    def test_posix_skips_interfaces_without_an_address(self, _interfaces):
+        ifreq = bytes(20) + socket.inet_aton("192.168.1.20") + bytes(16)
+        with mock.patch("fcntl.ioctl", side_effect=[OSError(), ifreq]):
+            self.assertEqual(list_network_addresses(), ["192.168.1.20"])

@@ -1,7 +1,11 @@
+import time
+from unittest import mock
+
 import bpy
 import numpy as np
 import OpenImageIO
 
+from desktop.blender import viewport
 from desktop.blender.runtime import plugin
 from desktop.tests.blender_case import add_object, create_handheld_keys, create_orientation
 from desktop.tests.window.event_loop import WindowTestCase, call_on_main_thread
@@ -60,6 +64,7 @@ class PreviewTest(WindowTestCase):
         self.assert_all_close(locate_cube(self.fetch_preview()), (0.5, 0.5), 0.06)
 
     def assert_take_records(self):
+        self.phone.select_camera("Camera")
         framing = call_on_main_thread(self.get_camera_matrix)
         self.phone.record_take(create_handheld_keys())
         self.phone.request("release")
@@ -92,8 +97,8 @@ class PreviewTest(WindowTestCase):
     def test_viewport_and_render_settings_are_untouched(self):
         def read_all_settings():
             space, scene = get_visible_viewport().spaces.active, self.scene
-            viewport = (space, space.overlay, space.shading, space.region_3d)
-            return read_settings(*viewport, scene, scene.render, scene.render.image_settings)
+            view_owners = (space, space.overlay, space.shading, space.region_3d)
+            return read_settings(*view_owners, scene, scene.render, scene.render.image_settings)
 
         self.edit_scene(self.enable_blur_on_another_camera, "Other")
         expected = call_on_main_thread(read_all_settings)
@@ -111,10 +116,9 @@ class PreviewTest(WindowTestCase):
 
     def test_viewport_only_in_another_workspace(self):
         self.edit_scene(lambda: setattr(get_visible_viewport(), "type", "TEXT_EDITOR"))
-        self.assert_take_records()
-        self.edit_scene(lambda: self.scene.frame_set(1))
         self.edit_scene(self.enable_blur_on_another_camera, "Other")
         self.assert_cube_is_centred()
+        self.assert_take_records()
 
     def test_no_usable_viewport_pauses_only_the_preview(self):
         def use_rendered_shading_everywhere():
@@ -128,6 +132,25 @@ class PreviewTest(WindowTestCase):
         self.assert_take_records()
         self.assertEqual(self.phone.jpegs, [])
         self.assertIn("Open a 3D Viewport", plugin.host.preview_problem)
+
+    def test_slow_draw_shrinks_the_preview_and_takes_go_on(self):
+        render_jpeg = viewport.render_jpeg
+
+        def render_slowly(*arguments):
+            time.sleep(0.25)
+            return render_jpeg(*arguments)
+
+        with mock.patch.object(viewport, "render_jpeg", render_slowly):
+            heights = [len(self.fetch_preview()) for _ in range(3)]
+            self.phone.send("want", upTo=100)
+            self.assert_take_records()
+        self.assertEqual(heights, [360, 360, 270])
+
+    def test_failed_draw_pauses_only_the_preview(self):
+        with mock.patch.object(viewport, "render_jpeg", side_effect=OSError("disk full")):
+            self.phone.request("want", upTo=1)
+            self.assert_take_records()
+            self.assertEqual(call_on_main_thread(lambda: plugin.host.preview_problem), "disk full")
 
     def test_cycles_rendered_shading(self):
         def use_rendered_shading():
