@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = [
+const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native(-community)?',
   'expo',
@@ -13,12 +13,14 @@ const common = {
     '^@(device|features|link|motion|shared|shell)/(.*)$': '<rootDir>/apps/mobile/src/$1/$2',
   },
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.cache/'],
-  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };
 
 const nodeEnvironment = {
   ...common,
   testEnvironment: 'node',
+  // Looking up a global in Jest's sandbox is slow, and the motion code does it on every sample.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
 };
 

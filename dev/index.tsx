@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { createDeviceServices } from '@device/deviceServices';
 import { registerApp } from '@shell/boot/registerApp';
@@ -9,6 +10,9 @@ import { createBrowserServices } from './app/browser/browserServices';
 import { createDevFrame } from './app/DevFrame';
 import { LocalAds } from './app/localAds';
 import { noPositionTracker } from './app/noPositionTracker';
+
+// The default on a phone. Without it, a browser keeps hidden tabs in the focus order.
+enableScreens();
 
 const deviceServices = createDeviceServices();
 const platformServices: Services =

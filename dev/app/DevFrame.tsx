@@ -1,5 +1,5 @@
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AdCountdown } from './AdCountdown';
 import { HintBar } from './browser/HintBar';
@@ -21,11 +21,15 @@ export function createDevFrame(localAds: LocalAds): ComponentType<{ children: Re
     }, []);
 
     return (
-      <>
+      <View style={styles.frame}>
         {Platform.OS === 'web' && <HintBar />}
         {children}
         {activeAd && <AdCountdown onFinish={activeAd.finish} />}
-      </>
+      </View>
     );
   };
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+});

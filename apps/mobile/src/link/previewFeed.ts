@@ -23,7 +23,9 @@ export class PreviewFeed {
   /** The one subscriber must call `acknowledgeFrame` once it has shown, or failed to show, a URI. */
   subscribe(listener: (uri: string) => void): Unsubscribe {
     this.listener = listener;
-    this.lastUri = null;
+    if (this.lastUri !== null) {
+      listener(this.lastUri);
+    }
     return () => {
       this.listener = null;
     };
@@ -83,11 +85,11 @@ export class PreviewFeed {
       return;
     }
     // The image view raises no event for a URI that it already shows.
-    if (uri === null || uri === this.lastUri || !this.listener) {
+    if (uri === null || uri === this.lastUri) {
       return this.acknowledgeFrame();
     }
     this.lastUri = uri;
-    this.listener(uri);
+    this.listener?.(uri);
   }
 
   private consumeJpeg(jpeg: BinaryMessage): void {

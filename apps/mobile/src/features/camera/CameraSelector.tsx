@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useRef, useState } from 'react';
-import { FlatList, Pressable, StyleSheet, type View } from 'react-native';
+import { FlatList, Pressable, StyleSheet, type View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SceneCamera } from '@link/messages';
@@ -60,12 +60,17 @@ export function CameraSelector(): ReactElement {
   const insets = useSafeAreaInsets();
   const buttonRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
-  const [buttonLeft, setButtonLeft] = useState(0);
+  const [menuOffset, setMenuOffset] = useState<ViewStyle>();
   const name = selectedCamera?.name ?? 'No camera';
   const selectedIndex = cameras.findIndex((camera) => camera === selectedCamera);
 
   function openMenu(): void {
-    buttonRef.current?.measureInWindow((x) => setButtonLeft(x));
+    buttonRef.current?.measure((_x, _y, _width, height, pageX, pageY) =>
+      setMenuOffset({
+        paddingLeft: pageX - insets.left,
+        paddingTop: pageY + height + space.xs - insets.top,
+      }),
+    );
     setIsOpen(true);
   }
 
@@ -98,7 +103,7 @@ export function CameraSelector(): ReactElement {
       {isOpen && (
         <ModalOverlay
           label="Scene cameras"
-          style={[styles.overlay, { paddingLeft: Math.max(space.sm, buttonLeft - insets.left) }]}
+          style={[styles.overlay, menuOffset]}
           onClose={() => setIsOpen(false)}
         >
           <FlatList

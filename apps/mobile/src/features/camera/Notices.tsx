@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,12 +7,11 @@ import { MAX_CONTENT_WIDTH, space } from '@shared/theme';
 import { Banner } from '@shared/ui/Banner';
 import { Button } from '@shared/ui/Button';
 import { disconnectAtom } from '@shell/connection/activeSession';
-import { AD_OUTCOME_MESSAGES, useAdOffer, WATCH_AD_LABEL } from '@shell/credits/useAdOffer';
 import { PATHS } from '@shell/navigation/paths';
 import { WriteFailureBanner } from '@shell/storage/WriteFailureBanner';
 
+import { OutOfCreditNotice } from './OutOfCreditNotice';
 import { useSession } from './sessionContext';
-import { useViewfinderToast } from './useViewfinderToast';
 
 function ReconnectingNotice(): ReactElement {
   const disconnect = useSetAtom(disconnectAtom);
@@ -32,36 +31,6 @@ function ReconnectingNotice(): ReactElement {
   );
 }
 
-function AdOfferNotice(): ReactElement {
-  const { status, message, watchAd } = useAdOffer();
-  const showToast = useViewfinderToast();
-
-  async function handleWatchAd(): Promise<void> {
-    // A reward removes this notice, so a toast reports it.
-    if ((await watchAd()) === 'rewarded') {
-      showToast({ icon: 'checkmark-circle', title: AD_OUTCOME_MESSAGES.rewarded });
-    }
-  }
-
-  return (
-    <Banner
-      icon="timer-outline"
-      title="Out of recording credit"
-      detail={message ?? 'Framing and rehearsing stay free.'}
-      action={
-        status !== 'noProvider' && (
-          <Button
-            label={WATCH_AD_LABEL}
-            variant="primary"
-            disabled={status !== 'ready'}
-            onPress={() => void handleWatchAd()}
-          />
-        )
-      }
-    />
-  );
-}
-
 /** The most important thing that stands between the user and a take, if any. */
 function BlockingNotice(): ReactElement | null {
   const { isReconnectingAtom, tracking, camera, entitlement } = useSession();
@@ -70,7 +39,6 @@ function BlockingNotice(): ReactElement | null {
   const hasNoCameras = useAtomValue(camera.hasNoCamerasAtom);
   const problem = useAtomValue(camera.selectedCameraAtom)?.problem ?? null;
   const canAffordTake = useAtomValue(entitlement.canAffordTakeAtom);
-  const seatStatus = useAtomValue(entitlement.seatStatusAtom);
 
   if (isReconnecting) {
     return <ReconnectingNotice />;
@@ -96,30 +64,11 @@ function BlockingNotice(): ReactElement | null {
   if (problem !== null) {
     return <Banner icon="warning" title="Can't drive this camera" detail={problem} />;
   }
-  if (canAffordTake) {
-    return null;
-  }
-  if (seatStatus === 'full') {
-    return (
-      <Banner
-        icon="timer-outline"
-        title="Out of recording credit"
-        detail="Pro doesn't cover this computer yet."
-        action={
-          <Button
-            label="Manage computers"
-            variant="primary"
-            onPress={() => router.navigate(PATHS.seatChoice)}
-          />
-        }
-      />
-    );
-  }
-  return <AdOfferNotice />;
+  return canAffordTake ? null : <OutOfCreditNotice />;
 }
 
 export function Notices(): ReactElement {
-  const releaseReason = useAtomValue(useSession().camera.releaseReasonAtom);
+  const [releaseReason, setReleaseReason] = useAtom(useSession().camera.releaseReasonAtom);
   return (
     <View style={styles.area}>
       <ScrollView
@@ -129,7 +78,12 @@ export function Notices(): ReactElement {
       >
         <BlockingNotice />
         {releaseReason !== null && (
-          <Banner icon="videocam-off" title="Live is off" detail={releaseReason} />
+          <Banner
+            icon="videocam-off"
+            title="Live is off"
+            detail={releaseReason}
+            onDismiss={() => setReleaseReason(null)}
+          />
         )}
         <WriteFailureBanner />
       </ScrollView>

@@ -7,6 +7,9 @@ import { ThemedText } from '@shared/ui/ThemedText';
 
 import { useSession } from './sessionContext';
 
+/** Above centre, because in portrait there are more controls under the picture than over it. */
+const PICTURE_POSITION = { top: '36%', left: '50%' } as const;
+
 /** A leaf: a new frame renders nothing else. */
 export const Preview = memo(function Preview(): ReactElement | null {
   const { preview, camera } = useSession();
@@ -32,6 +35,7 @@ export const Preview = memo(function Preview(): ReactElement | null {
       accessibilityLabel="Live preview"
       source={{ uri }}
       contentFit="contain"
+      contentPosition={PICTURE_POSITION}
       cachePolicy="none"
       onDisplay={() => preview.acknowledgeFrame()}
       onError={() => preview.acknowledgeFrame()}

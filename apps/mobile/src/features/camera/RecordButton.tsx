@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View, type ViewKeyEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -9,13 +9,14 @@ import { cornerRadius, darkTheme } from '@shared/theme';
 import { useLatest } from '@shared/useLatest';
 import { PATHS } from '@shell/navigation/paths';
 
+import { getActivationProps } from './activationProps';
+import { isCreditNoticeDismissedAtom } from './creditNoticeState';
 import { useSession } from './sessionContext';
 
 export const RECORD_BUTTON_SIZE = 72;
 
 const DOT_SIZE = 56;
 const TRANSITION = { duration: 140 };
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** Records while a finger or Space is held. Enter and screen readers cannot hold, so they toggle. */
 export function RecordButton(): ReactElement {
@@ -24,10 +25,12 @@ export function RecordButton(): ReactElement {
   const isReady = useAtomValue(session.isReadyToRecordAtom);
   const canAffordTake = useAtomValue(session.entitlement.canAffordTakeAtom);
   const needsSeatChoice = useAtomValue(session.entitlement.needsSeatChoiceAtom);
+  const setIsCreditNoticeDismissed = useSetAtom(isCreditNoticeDismissedAtom);
   const isEnabled = isRecording || (isReady && (canAffordTake || needsSeatChoice));
 
   function releaseButton(): void {
     session.stopTake();
+    setIsCreditNoticeDismissed(false);
     if (isReady && needsSeatChoice) {
       router.navigate(PATHS.seatChoice);
     }
@@ -77,21 +80,11 @@ export function RecordButton(): ReactElement {
 
   return (
     <View
-      accessible
+      {...getActivationProps(toggleTake)}
       role="button"
-      tabIndex={0}
       aria-label={isRecording ? 'Stop recording' : 'Record'}
       aria-disabled={!isEnabled}
       accessibilityHint="Activate to start a take, and again to stop it."
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={toggleTake}
-      onAccessibilityTap={toggleTake}
-      onClick={({ nativeEvent }) => {
-        // A pointer's click has already been handled as a hold.
-        if (!nativeEvent.pointerType && !nativeEvent.detail) {
-          toggleTake();
-        }
-      }}
       onKeyDown={handleKeyDown}
       onKeyUp={handleKeyUp}
       style={styles.button}

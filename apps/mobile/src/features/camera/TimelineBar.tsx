@@ -19,7 +19,7 @@ import { ThemedText } from '@shared/ui/ThemedText';
 import { useSession } from './sessionContext';
 
 /** Below this width the scrub bar gets a line of its own. */
-const MIN_SINGLE_LINE_WIDTH = 440;
+const MIN_SINGLE_LINE_WIDTH = 420;
 
 // The two leaves below are all that renders while the scene plays.
 function ScrubBar({ scene, disabled }: { scene: Scene; disabled: boolean }): ReactElement {

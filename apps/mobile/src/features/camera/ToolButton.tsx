@@ -1,15 +1,19 @@
-import type { ReactElement } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
-// React Native's own Pressable misses a second finger while record is held.
-import { Pressable } from 'react-native-gesture-handler';
+import { type ReactElement, useMemo, useState } from 'react';
+import { type AccessibilityProps, StyleSheet, View, type ViewKeyEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { playHaptic } from '@shared/haptics';
 import { cornerRadius, darkTheme, DISABLED_OPACITY } from '@shared/theme';
 import { Capsule } from '@shared/ui/Capsule';
 import { Icon, type IconName } from '@shared/ui/Icon';
 import { ThemedText } from '@shared/ui/ThemedText';
+import { useLatest } from '@shared/useLatest';
 
-export const TOOL_BUTTON_WIDTH = 56;
+import { getActivationProps } from './activationProps';
+
+export const TOOL_BUTTON_WIDTH = 55;
+
+const MAX_PRESS_DURATION_MS = 10_000;
 
 interface ToolButtonProps extends Pick<AccessibilityProps, 'aria-checked' | 'aria-expanded'> {
   label: string;
@@ -30,29 +34,52 @@ export function ToolButton({
   ...stateProps
 }: ToolButtonProps): ReactElement {
   const color = isActive ? 'accent' : 'text';
+  const [isPressed, setIsPressed] = useState(false);
 
   function handlePress(): void {
-    playHaptic('toggled');
-    onPress();
+    if (!disabled) {
+      playHaptic('toggled');
+      onPress();
+    }
   }
 
+  function handleKeyDown(event: ViewKeyEvent): void {
+    const { key, repeat } = event.nativeEvent;
+    if (role === 'switch' && !repeat && (key === 'Enter' || key === ' ')) {
+      handlePress();
+    }
+  }
+
+  // A gesture, because Pressable misses a second finger while record is held.
+  const latestPress = useLatest(handlePress);
+  const tapGesture = useMemo(
+    () =>
+      Gesture.Tap()
+        .runOnJS(true)
+        .maxDuration(MAX_PRESS_DURATION_MS)
+        .onBegin(() => setIsPressed(true))
+        .onStart(() => latestPress.current())
+        .onFinalize(() => setIsPressed(false)),
+    [latestPress],
+  );
+
   return (
-    <Pressable
+    <View
+      {...getActivationProps(handlePress)}
+      {...stateProps}
       role={role}
       aria-label={label}
       aria-disabled={disabled}
-      disabled={disabled}
-      onPress={handlePress}
-      {...stateProps}
+      onKeyDown={handleKeyDown}
     >
-      {({ pressed }) => (
-        <Capsule style={styles.shape}>
+      <Capsule style={styles.shape}>
+        <GestureDetector gesture={tapGesture}>
           <View
+            collapsable={false}
             style={[
               styles.shape,
               styles.content,
-              pressed && styles.pressed,
-              disabled && styles.disabled,
+              disabled ? styles.disabled : isPressed && styles.pressed,
             ]}
           >
             <Icon name={icon} color={color} />
@@ -60,9 +87,9 @@ export function ToolButton({
               {label}
             </ThemedText>
           </View>
-        </Capsule>
-      )}
-    </Pressable>
+        </GestureDetector>
+      </Capsule>
+    </View>
   );
 }
 

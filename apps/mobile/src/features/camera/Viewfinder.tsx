@@ -19,6 +19,7 @@ import { useViewfinderLifecycle } from './useViewfinderLifecycle';
 
 const PORTRAIT_DRAWER_HEIGHT_RATIO = 0.36;
 const MIN_SINGLE_ROW_WIDTH = 660;
+const MIN_DRAWER_AND_TIMELINE_WIDTH = 800;
 
 /** The record button keeps its place in the tree in both layouts, so a turn cannot end a take. */
 export function Viewfinder(): ReactElement {
@@ -32,16 +33,19 @@ export function Viewfinder(): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  const fitsTimelineBesideDrawer = isLandscape && width >= MIN_DRAWER_AND_TIMELINE_WIDTH;
   useViewfinderLifecycle(session, isRecording);
 
   const drawerHeight = height * PORTRAIT_DRAWER_HEIGHT_RATIO;
+  const previewTop = insets.top + statusRowHeight + 2 * space.sm;
   const previewBesideDrawer = isLandscape
     ? {
+        top: previewTop,
         left: insets.left + TOOL_BUTTON_WIDTH + DRAWER_WIDTH + 3 * space.sm,
         right: insets.right + RECORD_BUTTON_SIZE + 2 * space.sm,
       }
     : {
-        top: insets.top + statusRowHeight + 2 * space.sm,
+        top: previewTop,
         bottom: drawerHeight + RECORD_BUTTON_SIZE + 3 * space.sm,
       };
   const safeMargins = { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right };
@@ -84,7 +88,7 @@ export function Viewfinder(): ReactElement {
           <View style={[styles.main, isLandscape && styles.reversedRow]}>
             <View style={styles.main}>
               <Notices />
-              {!isDrawerOpen && <TimelineBar />}
+              {(!isDrawerOpen || fitsTimelineBesideDrawer) && <TimelineBar />}
             </View>
             {isDrawerOpen && (
               <LensDrawer

@@ -6,9 +6,10 @@ import { space, ViewfinderContext } from '@shared/theme';
 import { Banner, type BannerContent } from '@shared/ui/Banner';
 
 const DURATION_MS = 4000;
-const MAX_TOAST_WIDTH = 320;
-/** The height of the tab bar and the controls that the toast floats above. */
-const BOTTOM_CLEARANCE = { landscape: 112, portrait: 240 };
+const MAX_TOAST_WIDTH = 500;
+// Room for the tab bar and the controls around the toast.
+const LANDSCAPE_CLEARANCE = { bottom: 108, side: 96 };
+const PORTRAIT_CLEARANCE = { bottom: 232, side: space.sm };
 
 // The library passes animation props to this wrapper, and hides no toast without one.
 function ToastContainer({ children }: { children: ReactNode }): ReactElement {
@@ -17,9 +18,10 @@ function ToastContainer({ children }: { children: ReactNode }): ReactElement {
 
 function Toast(content: BannerContent): ReactElement {
   const { width, height } = useWindowDimensions();
+  const clearance = width > height ? LANDSCAPE_CLEARANCE : PORTRAIT_CLEARANCE;
   const layout = {
-    width: Math.min(MAX_TOAST_WIDTH, width - 2 * space.sm),
-    marginBottom: width > height ? BOTTOM_CLEARANCE.landscape : BOTTOM_CLEARANCE.portrait,
+    width: Math.min(MAX_TOAST_WIDTH, width - 2 * clearance.side),
+    marginBottom: clearance.bottom,
   };
   return (
     <ViewfinderContext value>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { cornerRadius, createStyleHook, space, useTheme } from '@shared/theme';
@@ -7,12 +7,13 @@ import { ThemedText } from '@shared/ui/ThemedText';
 import { CODE_LENGTH } from './inputParsing';
 
 interface CodeFieldProps {
+  ref: Ref<TextInput>;
   code: string;
   onChangeText: (text: string) => void;
 }
 
 /** One transparent input over four cells, so that pasting and screen readers work as usual. */
-export function CodeField({ code, onChangeText }: CodeFieldProps): ReactElement {
+export function CodeField({ ref, code, onChangeText }: CodeFieldProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.field}>
@@ -29,8 +30,8 @@ export function CodeField({ code, onChangeText }: CodeFieldProps): ReactElement 
       ))}
       {/* No maxLength: it would cut pasted text before its digits are extracted. */}
       <TextInput
+        ref={ref}
         aria-label="Pairing code"
-        autoFocus
         caretHidden
         disableFullscreenUI
         autoComplete="off"

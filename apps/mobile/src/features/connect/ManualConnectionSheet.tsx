@@ -1,6 +1,6 @@
 import { atom, useAtom, useAtomValue } from 'jotai';
-import { type ReactElement, useState } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, type TextInput, View } from 'react-native';
 
 import { DEFAULT_PORT } from '@link/limits';
 import type { Address } from '@link/transport';
@@ -20,6 +20,7 @@ import { useConnect } from './useConnect';
 const draftAtom = atom({ ip: '', port: String(DEFAULT_PORT) });
 
 export function ManualConnectionSheet(): ReactElement {
+  const ipInputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useAtom(draftAtom);
   const [errors, setErrors] = useState<AddressErrors>({});
   const { openSystemSettings } = useAtomValue(servicesAtom);
@@ -45,12 +46,12 @@ export function ManualConnectionSheet(): ReactElement {
   }
 
   return (
-    <Sheet title="Manual connection" onClose={navigateBack}>
+    <Sheet title="Manual connection" initialFocusRef={ipInputRef} onClose={navigateBack}>
       <View style={styles.fields}>
         <View style={styles.ipField}>
           <TextField
             label="IP address"
-            autoFocus
+            ref={ipInputRef}
             inputMode="decimal"
             placeholder="192.168.1.5"
             value={draft.ip}

@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Sheet } from '@shared/ui/Sheet';
 import { StatusText } from '@shared/ui/StatusText';
@@ -17,6 +18,7 @@ export function PairingSheet(): ReactElement {
   const { name, ip, port } = useLocalSearchParams();
   const address = parseAddress(String(ip), String(port));
   const { pendingRequest, failedAttempt, connect, openPairing } = useConnect('sheet');
+  const codeInputRef = useRef<TextInput>(null);
   const [code, setCode] = useState('');
   const [hasTooManyDigits, setHasTooManyDigits] = useState(false);
 
@@ -38,8 +40,16 @@ export function PairingSheet(): ReactElement {
   };
 
   return (
-    <Sheet title={`Pair with ${String(name || address.ip)}`} onClose={navigateBack}>
-      <CodeField code={code} onChangeText={(text) => void handleTextChange(text)} />
+    <Sheet
+      title={`Pair with ${String(name || address.ip)}`}
+      initialFocusRef={codeInputRef}
+      onClose={navigateBack}
+    >
+      <CodeField
+        ref={codeInputRef}
+        code={code}
+        onChangeText={(text) => void handleTextChange(text)}
+      />
       {hasTooManyDigits && <StatusText isError message="The code has exactly 4 digits." />}
       {failedAttempt && <ConnectFailureBanner {...failedAttempt} onPairAgain={openPairing} />}
       <ThemedText variant="detail" color="muted">

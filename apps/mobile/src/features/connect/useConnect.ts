@@ -10,7 +10,7 @@ import {
   type ConnectFailure,
   type ConnectRequest,
 } from '@shell/connection/connect';
-import { getPairingPath, PATHS } from '@shell/navigation/paths';
+import { getPairingPath, navigateToTab, PATHS } from '@shell/navigation/paths';
 
 export interface FailedAttempt {
   failure: ConnectFailure;
@@ -55,8 +55,7 @@ export function useConnect(presentation: 'tab' | 'sheet'): Connector {
     setPendingRequest((latestRequest) => (latestRequest === request ? null : latestRequest));
     if (result.status === 'connected') {
       playHaptic('succeeded');
-      const navigate = isSheet ? router.dismissTo : router.navigate;
-      navigate(PATHS.camera);
+      navigateToTab(PATHS.camera);
     } else if (result.status === 'unpaired') {
       openPairing(result.hello.name, request.address);
     } else if (result.status !== 'cancelled') {

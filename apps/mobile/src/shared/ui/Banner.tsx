@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { cornerRadius, createStyleHook, space } from '@shared/theme';
 
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -16,9 +17,10 @@ export interface BannerContent {
 interface BannerProps extends BannerContent {
   /** Beside the text where there is room, else under it. */
   action?: ReactNode;
+  onDismiss?: () => void;
 }
 
-export function Banner({ icon, title, detail, action }: BannerProps): ReactElement {
+export function Banner({ icon, title, detail, action, onDismiss }: BannerProps): ReactElement {
   const styles = useStyles();
   useAnnouncement(detail ? `${title}. ${detail}` : title);
   return (
@@ -34,7 +36,14 @@ export function Banner({ icon, title, detail, action }: BannerProps): ReactEleme
           )}
         </View>
       </View>
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action || onDismiss ? (
+        <View style={[styles.action, styles.controls]}>
+          {action ? <View style={styles.action}>{action}</View> : null}
+          {onDismiss && (
+            <IconButton label="Dismiss" icon="close" color="muted" onPress={onDismiss} />
+          )}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -54,5 +63,6 @@ const useStyles = createStyleHook((colors) => ({
   },
   message: { flexGrow: 100, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: space.sm },
   text: { flex: 1 },
+  controls: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.xs },
   action: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -3,8 +3,8 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useKeyboard } from '@react-native-community/hooks';
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
+import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,9 +15,12 @@ import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
 const MAX_SHEET_WIDTH = 520;
+const ANIMATION = { duration: 220 };
 
 interface SheetProps {
   title: string;
+  /** Focused once the sheet is in place, so that the keyboard does not race its animation. */
+  initialFocusRef?: RefObject<TextInput | null>;
   onClose: () => void;
   children: ReactNode;
 }
@@ -37,12 +40,21 @@ function SheetHandle(): ReactElement {
 }
 
 /** The content of a transparent modal route. It stays above the keyboard and scrolls. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, initialFocusRef, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { keyboardShown, keyboardHeight } = useKeyboard();
   // Android's keyboard height excludes the navigation bar, which this edge-to-edge view lies under.
   const keyboardInset = keyboardHeight + (Platform.OS === 'android' ? insets.bottom : 0);
+  const hasOpened = useRef(false);
+
+  function handleChange(index: number): void {
+    if (index >= 0 && !hasOpened.current) {
+      hasOpened.current = true;
+      initialFocusRef?.current?.focus();
+    }
+  }
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <Backdrop onPress={onClose} />
@@ -60,6 +72,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           topInset={insets.top}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          animationConfigs={ANIMATION}
+          onChange={handleChange}
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">

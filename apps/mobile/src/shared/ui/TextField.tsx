@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import {
@@ -14,6 +14,7 @@ import { StatusText } from './StatusText';
 import { ThemedText } from './ThemedText';
 
 interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   error?: string;
 }

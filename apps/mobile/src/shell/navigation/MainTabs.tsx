@@ -1,9 +1,9 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { darkTheme, textVariants, useTheme } from '@shared/theme';
 import type { IconName } from '@shared/ui/Icon';
-import Ionicons from '@expo/vector-icons/Ionicons';
 
 const TABS: { name: string; title: string; icon: IconName; activeIcon: IconName }[] = [
   { name: 'index', title: 'Connect', icon: 'desktop-outline', activeIcon: 'desktop' },
@@ -21,6 +21,7 @@ export function MainTabs(): ReactElement {
           headerShown: false,
           tabBarActiveTintColor: colors.accent,
           tabBarInactiveTintColor: colors.muted,
+          tabBarIconStyle: { height: 24 },
           tabBarLabelStyle: { ...textVariants.tag, fontWeight: 'normal' },
           tabBarStyle: { backgroundColor: colors.background, borderColor: colors.separator },
         };

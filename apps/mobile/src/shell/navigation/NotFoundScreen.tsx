@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@shared/ui/Button';
 import { EmptyState } from '@shared/ui/EmptyState';
 import { Screen } from '@shared/ui/Screen';
 
-import { PATHS } from './paths';
+import { navigateToTab, PATHS } from './paths';
 
 export function NotFoundScreen(): ReactElement {
   return (
@@ -18,7 +17,7 @@ export function NotFoundScreen(): ReactElement {
         <Button
           label="Go to Connect"
           variant="primary"
-          onPress={() => router.dismissTo(PATHS.connect)}
+          onPress={() => navigateToTab(PATHS.connect)}
         />
       </EmptyState>
     </Screen>

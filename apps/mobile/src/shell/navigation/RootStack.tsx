@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider, usePathname } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
@@ -6,7 +6,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTheme } from '@shared/theme';
 import { lostConnectionAtom } from '@shell/connection/activeSession';
 
-import { PATHS } from './paths';
+import { navigateToTab, PATHS } from './paths';
 
 const SHEET_ROUTES = ['pair', 'manual', 'seats', 'computers/[computerId]'];
 const SESSION_PATHS: string[] = [PATHS.camera, PATHS.takes, PATHS.seatChoice];
@@ -24,7 +24,7 @@ export function RootStack(): ReactElement {
 
   const leaveSessionScreens = useEffectEvent(() => {
     if (SESSION_PATHS.includes(pathname)) {
-      router.dismissTo(PATHS.connect);
+      navigateToTab(PATHS.connect);
     }
   });
   useEffect(() => {

@@ -28,3 +28,12 @@ export function navigateBack(): void {
     router.replace(PATHS.connect);
   }
 }
+
+/** Also closes whatever lies over the tabs. */
+export function navigateToTab(path: typeof PATHS.connect | typeof PATHS.camera): void {
+  if (router.canDismiss()) {
+    router.dismissTo(path);
+  } else {
+    router.navigate(path);
+  }
+}
