@@ -8,9 +8,9 @@ import { STATE_NAMES, type StateName } from './state';
 
 /** A gyroscope is calibrated by the system, only trimmed at the factory, or raw. */
 const GYRO_CLASSES = [
-  { probability: 0.45, biasVariance: toRadians(0.05) ** 2, isRaw: false },
-  { probability: 0.5, biasVariance: toRadians(0.5) ** 2, isRaw: false },
-  { probability: 0.05, biasVariance: toRadians(3) ** 2, isRaw: true },
+  { probability: 0.65, biasVariance: toRadians(0.05) ** 2, isRaw: false },
+  { probability: 0.33, biasVariance: toRadians(0.5) ** 2, isRaw: false },
+  { probability: 0.02, biasVariance: toRadians(3) ** 2, isRaw: true },
 ];
 
 export interface ErrorEstimate {

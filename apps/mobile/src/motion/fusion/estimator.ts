@@ -8,12 +8,14 @@ import { KalmanFilter } from './kalmanFilter';
 import { Leveler } from './leveler';
 import { RestCalibrator } from './restCalibrator';
 import type { ImuStep } from './sampleInterpolator';
-import { PRIOR_COVARIANCE, STATE_NAMES } from './state';
+import { PRIOR_COVARIANCE, STATE_NAMES, type StateName } from './state';
 import { ACCEL_ERROR_NAMES, GYRO_ERROR_NAMES, Strapdown } from './strapdown';
 
-/** Just under 0.2 s, so that rounding in the timestamps does not add a sample to the interval. */
-const UPDATE_INTERVAL_SEC = 0.199;
+/** Just under 0.25 s, so that rounding in the timestamps does not add a sample to the interval. */
+const UPDATE_INTERVAL_SEC = 0.249;
 const MIN_RAW_GYRO_PROBABILITY = 0.9;
+/** A larger estimate comes from corrupt input, and would hide a tilt error from the leveler. */
+const MAX_ACCEL_BIAS_M_PER_SEC2 = 1.5;
 /** Biases follow the temperature, so they stop drifting further during a long gap. */
 const MAX_DRIFT_SEC = 3600;
 
@@ -25,9 +27,9 @@ const GYRO_BIAS_WALK = toRadians(0.001);
 const ACCEL_BIAS_WALK = 0.0003;
 
 // The motion model. Each term is proportional to the phone's recent peak speed.
-const PIVOT_WALK_PER_SPEED = 0.4;
+const PIVOT_WALK_PER_SPEED = 0.5;
 const VELOCITY_WALK_PER_SPEED = 0.12;
-const HAND_OFFSET_PER_SPEED = 0.1;
+const HAND_OFFSET_PER_SPEED = 0.05;
 const SPEED_DECAY_SEC = 1.5;
 const MIN_SPEED_M_PER_SEC = 0.04;
 /** A tilt error also looks like speed; without this limit it would suppress its own correction. */
@@ -49,7 +51,8 @@ class Integrals {
 export class Estimator {
   readonly strapdown = new Strapdown();
   private readonly filter = new KalmanFilter(STATE_NAMES);
-  private readonly leveler = new Leveler();
+  // Before a lost tilt is detected, part of it has been attributed to the accelerometer's bias.
+  private readonly leveler = new Leveler(() => this.resetStates(['accelBias']));
   private readonly restCalibrator = new RestCalibrator(
     this.filter,
     this.strapdown.nominal.gyroBias,
@@ -60,7 +63,7 @@ export class Estimator {
 
   /** `onCorrection` receives each world rotation by which the estimate jumps. */
   constructor(private readonly onCorrection: (rotation: Quat) => void) {
-    STATE_NAMES.forEach((name) => this.filter.resetState(name, PRIOR_COVARIANCE[name]));
+    this.resetStates(STATE_NAMES);
   }
 
   /** Levels anew after `gapSec` without samples. The heading and the calibration are kept. */
@@ -176,11 +179,18 @@ export class Estimator {
     }
     this.applyCorrection(setFromRotationVector([0, 0, 0, 1], nominal.attitude));
     vec3.zero(nominal.attitude);
+    if (vec3.length(nominal.accelBias) > MAX_ACCEL_BIAS_M_PER_SEC2) {
+      this.resetStates(['accelBias']);
+    }
   }
 
   private levelCoarsely(): void {
     this.applyCorrection(this.leveler.takeCorrection());
-    for (const name of ['attitude', 'velocity', 'position'] as const) {
+    this.resetStates(['attitude', 'velocity', 'position']);
+  }
+
+  private resetStates(names: readonly StateName[]): void {
+    for (const name of names) {
       vec3.zero(this.strapdown.nominal[name]);
       this.filter.resetState(name, PRIOR_COVARIANCE[name]);
     }

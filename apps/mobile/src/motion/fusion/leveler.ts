@@ -6,7 +6,7 @@ import { GRAVITY_M_PER_SEC2 } from './state';
 
 const FORCE_AT_REST: Vec3 = [0, 0, GRAVITY_M_PER_SEC2];
 const AVERAGING_SEC = 2;
-const LEVELING_SEC = 0.5;
+const LEVELING_SEC = 0.6;
 /** The time that the Kalman filter needs to learn a raw gyroscope's bias in motion. */
 const CONVERGENCE_SEC = 15;
 /** A weaker force, as in free fall, has no usable direction. */
@@ -33,6 +33,8 @@ export class Leveler {
   /** Since the tilt was last lost. */
   private elapsedSec = 0;
 
+  constructor(private readonly onTiltLost: () => void) {}
+
   restartAt(worldForce: Vec3): void {
     vec3.copy(this.meanForce, worldForce);
     this.averagedSec = 0;
@@ -51,6 +53,7 @@ export class Leveler {
     this.elapsedSec += durationSec;
     if (!this.isActive() && this.hasLostTilt()) {
       this.elapsedSec = 0;
+      this.onTiltLost();
     }
   }
 

@@ -6,7 +6,7 @@ import { Estimator } from './estimator';
 import { SampleInterpolator } from './sampleInterpolator';
 
 /** The motion during a longer interval is unknown. A larger step backward is a clock reset. */
-const MAX_INTERVAL_SEC = 1;
+export const MAX_INTERVAL_SEC = 1;
 // Beyond the range of any phone's sensors.
 const MAX_GYRO_RAD_PER_SEC = 150;
 const MAX_ACCEL_M_PER_SEC2 = 600;

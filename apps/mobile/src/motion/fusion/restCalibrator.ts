@@ -6,8 +6,8 @@ import { computeBiasInnovation } from './biasPrior';
 import type { Innovation, KalmanFilter } from './kalmanFilter';
 import { PRIOR_COVARIANCE, type StateName } from './state';
 
-/** Means over five update intervals, about one second. */
-const WINDOW_LENGTH = 5;
+/** Means over four update intervals, about one second. */
+const WINDOW_LENGTH = 4;
 const MAX_AXIS_BIAS_RAD_PER_SEC = toRadians(7);
 
 const MAX_REST_GYRO_VARIANCE = toRadians(0.25) ** 2;

@@ -9,7 +9,7 @@ const PERIOD_WINDOW_LENGTH = 32;
 /** Beyond this interval the previous slope no longer predicts a hand's motion. */
 const MAX_QUADRATIC_INTERVAL_SEC = 0.1;
 /** The standard deviation of an interpolated angle is this · curvature · interval² · missing time. */
-const CURVATURE_ERROR_FACTOR = 0.25;
+const CURVATURE_ERROR_FACTOR = 0.4;
 const UNOBSERVED_ACCELERATION_RAD_PER_SEC2 = 0.5;
 
 /** Mean readings over `durationSec`. */
