@@ -34,11 +34,24 @@ function listCandidates(content: Buffer, delimiter: string): Header[] {
   }));
 }
 
+function findBestCandidate(content: Buffer): Header | undefined {
+  const incomplete: Header[] = [];
+  for (const delimiter of DELIMITERS) {
+    const candidates = listCandidates(content, delimiter);
+    const complete = candidates.find((candidate) => listMissingColumns(candidate).length === 0);
+    if (complete) {
+      return complete;
+    }
+    incomplete.push(...candidates);
+  }
+  return incomplete.sort(
+    (first, second) => listMissingColumns(first).length - listMissingColumns(second).length,
+  )[0];
+}
+
 /** Finds the row and the delimiter that give the sensor columns, or throws. */
 export function findHeader(content: Buffer): Header {
-  const [header] = DELIMITERS.flatMap((delimiter) => listCandidates(content, delimiter)).sort(
-    (first, second) => listMissingColumns(first).length - listMissingColumns(second).length,
-  );
+  const header = findBestCandidate(content);
   const requirement = `A recording needs the columns ${SENSOR_COLUMNS.join(',')}.`;
   if (!header) {
     throw new Error(`the file is empty. ${requirement}`);

@@ -1,8 +1,11 @@
 import { resolve } from 'node:path';
 
-import { OrientationFilter } from '@motion/fusion/orientationFilter';
+import { vec3 } from 'gl-matrix';
 
-import { forEachRecordingRow } from './recording';
+import { MAX_INTERVAL_SEC, OrientationFilter } from '@motion/fusion/orientationFilter';
+import { GRAVITY_M_PER_SEC2 } from '@motion/fusion/state';
+
+import { readRecording, type RecordingRow } from './recording';
 
 const USAGE = `Usage: npm run -s replay -- FILE.csv
 
@@ -10,13 +13,25 @@ Runs the app's orientation filter over the columns t (s), gx,gy,gz (rad/s) and a
 and prints one x,y,z,w line per row: sensor to world, Z up.`;
 const LINES_PER_WRITE = 10_000;
 
-/** Prints nothing unless the whole file is valid. */
-function replayRecording(path: string): void {
+/** Other units give valid but meaningless quaternions, so they deserve a warning. */
+function warnAboutUnits(rows: RecordingRow[]): void {
+  const gaps = rows.filter(
+    ({ timeSec }, index) => timeSec - (rows[index - 1]?.timeSec ?? timeSec) > MAX_INTERVAL_SEC,
+  );
+  if (gaps.length > rows.length / 2) {
+    console.warn(`Warning: most steps of t exceed ${MAX_INTERVAL_SEC} s. Is t in seconds?`);
+  }
+  const weakForces = rows.filter(({ accel }) => vec3.length(accel) < GRAVITY_M_PER_SEC2 / 3);
+  if (weakForces.length > rows.length / 2) {
+    console.warn('Warning: ax,ay,az are mostly far below gravity. Are they in m/s²?');
+  }
+}
+
+function printOrientations(rows: RecordingRow[]): void {
   const filter = new OrientationFilter();
-  const lines: string[] = [];
-  forEachRecordingRow(path, (row) => lines.push(filter.update(row).join(',')));
-  for (let index = 0; index < lines.length; index += LINES_PER_WRITE) {
-    process.stdout.write(`${lines.slice(index, index + LINES_PER_WRITE).join('\n')}\n`);
+  for (let index = 0; index < rows.length; index += LINES_PER_WRITE) {
+    const batch = rows.slice(index, index + LINES_PER_WRITE);
+    process.stdout.write(batch.map((row) => `${filter.update(row).join(',')}\n`).join(''));
   }
 }
 
@@ -36,7 +51,9 @@ if (path === '--help' || path === '-h') {
 } else {
   try {
     // npm runs scripts in the project's root; INIT_CWD is where the user ran npm.
-    replayRecording(resolve(process.env.INIT_CWD ?? '.', path));
+    const rows = readRecording(resolve(process.env.INIT_CWD ?? '.', path));
+    warnAboutUnits(rows);
+    printOrientations(rows);
   } catch (error) {
     console.error(`${path}: ${(error as Error).message}`);
     process.exitCode = 1;

@@ -42,7 +42,8 @@ class RowParser {
   }
 
   private getCell(cells: string[], column: string): string {
-    return cells[this.columnNames.indexOf(column)]?.trim() ?? '';
+    const index = this.columnNames.indexOf(column);
+    return index < 0 ? '' : (cells[index]?.trim() ?? '');
   }
 
   private readSensorValue(cells: string[], column: string, line: number): number {
@@ -65,25 +66,19 @@ class RowParser {
   }
 }
 
-/** Visits a CSV recording's rows in order. Throws an error that names the line and the cause. */
-export function forEachRecordingRow(path: string, onRow: (row: RecordingRow) => void): void {
-  const content = readFileSync(path);
-  const { columnNames, bodyOptions } = findHeader(content);
+function isDataRow(cells: string[]): boolean {
+  return cells.some((cell) => cell.trim() !== '') && !COMMENT_PATTERN.test(cells[0] ?? '');
+}
+
+/** Throws an error that names the line, the column and the cause. */
+export function parseRecording(content: Buffer): RecordingRow[] {
+  const { bodyOptions, columnNames, line: headerLine } = findHeader(content);
   const rowParser = new RowParser(columnNames);
-  parse(content, {
-    ...bodyOptions,
-    on_record: (cells, { lines }) => {
-      const isBlank = cells.every((cell) => cell.trim() === '');
-      if (!isBlank && !COMMENT_PATTERN.test(cells[0] ?? '')) {
-        onRow(rowParser.parseRow(cells, lines));
-      }
-      return null;
-    },
-  });
+  return parse(content, bodyOptions).flatMap((cells, index) =>
+    isDataRow(cells) ? rowParser.parseRow(cells, headerLine + 1 + index) : [],
+  );
 }
 
 export function readRecording(path: string): RecordingRow[] {
-  const rows: RecordingRow[] = [];
-  forEachRecordingRow(path, (row) => rows.push(row));
-  return rows;
+  return parseRecording(readFileSync(path));
 }
