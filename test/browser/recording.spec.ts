@@ -74,6 +74,20 @@ for (const input of ['Enter', 'a screen reader']) {
   });
 }
 
+test('the toast blocks no control', async ({ app, page, launchPaired }) => {
+  await page.clock.install();
+  await launchPaired({ sensors: 'scripted' });
+  await app.pressRecordAndFeed((await app.startMotion()).holdStill(1));
+  // A stopped clock keeps the toast on screen.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await app.releaseRecord();
+  await app.expectText('Take saved');
+
+  await app.getButton('Review').click();
+  await expect(app.getSwitch('Live')).not.toBeChecked();
+  await app.expectText('Take saved');
+});
+
 test('a tap shows "Hold to record"', async ({ app, launchPaired }) => {
   await launchPaired({ sensors: 'scripted' });
   await app.startMotion();

@@ -32,7 +32,7 @@ export class TakeUpload {
   addPose(pose: TimedPose, lens: LensValues): 'added' | 'limitReached' | 'sensorGap' {
     const { startTimeSec, maxDurationSec, fps } = this.options;
     const elapsedSec = pose.timeSec - startTimeSec;
-    if (elapsedSec - this.elapsedSec > MAX_SAMPLE_GAP_SEC) {
+    if (Math.abs(elapsedSec - this.elapsedSec) > MAX_SAMPLE_GAP_SEC) {
       return 'sensorGap';
     }
     this.unsentKeys.push(...this.sampler.addPose(pose, lens));

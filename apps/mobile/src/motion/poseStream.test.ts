@@ -97,8 +97,17 @@ describe('timing', () => {
     const noisy = startStream();
     const samples = clean.motion.turnTo(fromDegrees(30), 1);
     clean.feedSamples(samples);
-    noisy.feedSamples(samples.flatMap((sample) => [sample, sample, samples[0]!]));
+    noisy.feedSamples(
+      samples.flatMap((sample, index) => [sample, sample, samples[index - 3] ?? sample]),
+    );
     expect(noisy.poses).toEqual(clean.poses);
+  });
+
+  test('poses go on after the sensor clock restarts', () => {
+    const { feedSamples, poses } = startStream();
+    poses.length = 0;
+    feedSamples(new MotionScript().holdStill(0.5));
+    expect(poses).toHaveLength(30);
   });
 
   test('a long gap in the samples is not filled with poses', () => {

@@ -75,14 +75,16 @@ export class PoseStream {
   addImuSample(sample: ImuSample): void {
     const { timeSec } = sample;
     const previous = this.latestSample;
-    if (!Number.isFinite(timeSec) || (previous && timeSec <= previous.timeSec)) {
+    // A large step backwards is a restarted clock, not a late sample.
+    const isContinuous = previous && Math.abs(timeSec - previous.timeSec) <= MAX_SAMPLE_GAP_SEC;
+    if (!Number.isFinite(timeSec) || (isContinuous && timeSec <= previous.timeSec)) {
       return;
     }
     const orientation = this.filter.update(sample);
     this.latestSample = { timeSec, orientation };
 
     const lastGridIndex = Math.floor((timeSec + TIME_TOLERANCE_SEC) * POSE_RATE_HZ);
-    if (!previous || timeSec - previous.timeSec > MAX_SAMPLE_GAP_SEC) {
+    if (!isContinuous) {
       this.nextGridIndex = lastGridIndex + 1;
       return;
     }

@@ -1,6 +1,7 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, ViewfinderContext } from '@shared/theme';
 import { Banner, type BannerContent } from '@shared/ui/Banner';
@@ -13,19 +14,24 @@ const PORTRAIT_CLEARANCE = { bottom: 232, side: space.sm };
 
 // The library passes animation props to this wrapper, and hides no toast without one.
 function ToastContainer({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.container}>{children}</View>;
+  return <View>{children}</View>;
 }
 
 function Toast(content: BannerContent): ReactElement {
   const { width, height } = useWindowDimensions();
   const clearance = width > height ? LANDSCAPE_CLEARANCE : PORTRAIT_CLEARANCE;
+  const toastWidth = Math.min(MAX_TOAST_WIDTH, width - 2 * clearance.side);
+  const { bottom } = useSafeAreaInsets();
+  // The library applies the bottom inset on iOS only.
+  const bottomInset = Platform.OS === 'ios' ? 0 : bottom;
   const layout = {
-    width: Math.min(MAX_TOAST_WIDTH, width - 2 * clearance.side),
-    marginBottom: clearance.bottom,
+    width: toastWidth,
+    left: -toastWidth / 2,
+    bottom: clearance.bottom + bottomInset,
   };
   return (
     <ViewfinderContext value>
-      <View style={layout}>
+      <View style={[styles.toast, layout]}>
         <Banner {...content} />
       </View>
     </ViewfinderContext>
@@ -50,5 +56,6 @@ export function useViewfinderToast(): (content: BannerContent | null) => void {
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'none' },
+  // Out of the flow, so that the library's wrappers have no area and cannot block a control.
+  toast: { position: 'absolute', pointerEvents: 'none' },
 });
