@@ -3,7 +3,7 @@
 from __future__ import annotations
 
 from collections.abc import Sequence
-from typing import Any, NamedTuple
+from typing import Any, Callable, NamedTuple
 
 import bpy
 import numpy as np
@@ -70,7 +70,7 @@ class CameraRig:
         self._update_hidden_objects()
         return self._compute_space()
 
-    def sample_spaces(self, frames: range) -> list[LocalSpace]:
+    def sample_spaces(self, frames: range, report_progress: Callable[[], None]) -> list[LocalSpace]:
         """Return one space per frame, or a single one if it is constant."""
         scene = bpy.context.scene
         needs_scene_evaluation = self._chain[-1].parent is not None
@@ -89,6 +89,7 @@ class CameraRig:
             for frame in frames:
                 evaluate_frame(frame)
                 spaces.append(self._compute_space())
+                report_progress()
         finally:
             evaluate_frame(current_frame)
         return spaces

@@ -4,7 +4,7 @@ from __future__ import annotations
 
 import dataclasses
 from contextlib import suppress
-from typing import Any
+from typing import Any, Callable
 
 import bpy
 
@@ -99,7 +99,7 @@ class BlenderHost:
                 self._needs_lens_undo_step = True
         self.reapply_overrides()
 
-    def write_take(self, take: Take) -> str:
+    def write_take(self, take: Take, report_progress: Callable[[], None]) -> str:
         # A value that the user set over a keyed lens before the take is what they saw in it.
         held_lens = {
             channel: [value] * len(take.orientations)
@@ -108,7 +108,8 @@ class BlenderHost:
         }
         take = dataclasses.replace(take, lens={**held_lens, **take.lens})
         self.suspend_overrides()
-        name = self._take_writer.write_take(self._cameras.get_camera(take.camera_id), take)
+        camera = self._cameras.get_camera(take.camera_id)
+        name = self._take_writer.write_take(camera, take, report_progress)
         if self._hold:
             self._hold.lens.clear()
         timeline.set_frame(take.start_frame)

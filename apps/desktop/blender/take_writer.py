@@ -3,7 +3,7 @@
 from __future__ import annotations
 
 from collections.abc import Mapping
-from typing import Any, NamedTuple
+from typing import Any, Callable, NamedTuple
 
 import bpy
 import numpy as np
@@ -36,13 +36,14 @@ class TakeWriter:
         # The phone still lists a take that was undone, so its number is not used again.
         self._take_number = 0
 
-    def write_take(self, camera: Any, take: Take) -> str:
+    def write_take(self, camera: Any, take: Take, report_progress: Callable[[], None]) -> str:
         """Return the kept action's name. Any RefusalError is raised before the first change."""
         frames = range(take.start_frame, take.start_frame + len(take.orientations))
         if frames[0] < -MAX_FRAME or frames[-1] > MAX_FRAME:
             raise RefusalError("The take runs past the last frame that Blender can show.")
         rig = CameraRig(camera)
-        transform = rig.solve_channels(rig.sample_spaces(frames), take.orientations, take.positions)
+        spaces = rig.sample_spaces(frames, report_progress)
+        transform = rig.solve_channels(spaces, take.orientations, take.positions)
         lens = {
             LENS_PATHS[channel]: convert_lens_to_scene(channel, np.array(values))
             for channel, values in take.lens.items()

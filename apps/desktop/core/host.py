@@ -5,7 +5,7 @@ from __future__ import annotations
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from enum import Enum
-from typing import Protocol
+from typing import Callable, Protocol
 
 from .geometry import Pose, Quaternion, Vector
 
@@ -95,10 +95,11 @@ class Host(Protocol):
     def set_lens(self, camera_id: str, changes: LensValues) -> None:
         """Change only the given channels, or raise RefusalError."""
 
-    def write_take(self, take: Take) -> str | None:
+    def write_take(self, take: Take, report_progress: Callable[[], None]) -> str | None:
         """Write all keys as one undo step and return the kept copy's name, if there is one.
 
         Raise RefusalError, with the scene unchanged, if the keys would not give the take's move.
+        Call `report_progress` between slow steps, or the phone times out after 10 s.
         """
 
     def render_preview(self, camera_id: str, width: int, height: int) -> bytes | None:

@@ -3,6 +3,7 @@
 from __future__ import annotations
 
 import math
+from typing import Callable
 
 from .camera_control import CAMERA_MISSING, CameraControl
 from .connection import Connection
@@ -18,15 +19,24 @@ from .messages import (
 from .scene_reporter import SceneReporter
 from .take_buffer import TakeBuffer
 
+_KEEPALIVE_INTERVAL_S = 0.5
+
 
 class Recorder:
     def __init__(
-        self, connection: Connection, host: Host, control: CameraControl, reporter: SceneReporter
+        self,
+        connection: Connection,
+        host: Host,
+        control: CameraControl,
+        reporter: SceneReporter,
+        clock: Callable[[], float],
     ) -> None:
         self._connection = connection
         self._host = host
         self._control = control
         self._reporter = reporter
+        self._clock = clock
+        self._next_keepalive_time = 0.0
         self._buffer: TakeBuffer | None = None
         self._answered_take_id: str | None = None
 
@@ -84,10 +94,16 @@ class Recorder:
         self._check_scene(buffer.camera_id, buffer.fps)
         self._control.apply_pending_pose()
         self._stop_recording(buffer)
-        name = self._host.write_take(take)
+        name = self._host.write_take(take, self._send_keepalive)
         self._send_answer(
             {"t": "take.done", "take": buffer.id, "frames": frame_count, "name": name}
         )
+
+    def _send_keepalive(self) -> None:
+        # A commit blocks polling, so the phone's own pings go unanswered until it returns.
+        if self._clock() >= self._next_keepalive_time:
+            self._next_keepalive_time = self._clock() + _KEEPALIVE_INTERVAL_S
+            self._connection.send_message({"t": "ping", "n": 0})
 
     def _check_scene(self, camera_id: str, fps: float) -> None:
         scene = self._reporter.scan_scene()

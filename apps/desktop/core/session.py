@@ -43,7 +43,7 @@ class Session:
         self._preview = preview
         self._clock = clock
         self._reporter = SceneReporter(connection, host, control, clock)
-        self._recorder = Recorder(connection, host, control, self._reporter)
+        self._recorder = Recorder(connection, host, control, self._reporter, clock)
         self._last_message_time = clock()
         self._sent_jpeg_count = 0
         self._jpeg_limit = 0

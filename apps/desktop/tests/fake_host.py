@@ -80,6 +80,7 @@ class FakeHost:
         }
         self.fps = 24
         self.aspect = 16 / 9
+        self.key_write_duration_s = 0
         self.hold = None
         self.takes = []
         self.lens_changes = []
@@ -137,8 +138,11 @@ class FakeHost:
         self._get_camera(camera_id).lens.update(changes)
         self.lens_changes.append(changes)
 
-    def write_take(self, take):
+    def write_take(self, take, report_progress):
         camera = self._get_camera(take.camera_id)
+        for _ in take.orientations:
+            self._clock.advance(self.key_write_duration_s)
+            report_progress()
         camera.orientation_keys.update(enumerate(take.orientations, take.start_frame))
         camera.position_keys.update(enumerate(take.positions or (), take.start_frame))
         self.takes.append(take)

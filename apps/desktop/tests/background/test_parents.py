@@ -1,6 +1,9 @@
+from unittest import mock
+
 import bpy
 from mathutils import Matrix
 
+from desktop.core import recorder
 from desktop.tests.blender_case import (
     AddonTestCase,
     add_object,
@@ -20,6 +23,12 @@ class ParentTest(AddonTestCase):
         child.parent = parent
         child.matrix_parent_inverse = Matrix.Translation((0, 1, 0)) @ Matrix.Rotation(0.3, 4, "Z")
         return parent
+
+    def add_path_parent(self):
+        bpy.ops.curve.primitive_bezier_circle_add(radius=5)
+        path = self.camera.parent = bpy.context.object
+        path.data.use_path = path.data.use_path_follow = True
+        insert_keys(path.data, "eval_time", {1: 0, 100: 100})
 
     def test_static_turned_and_scaled_parent(self):
         self.add_animated_parent(self.camera).animation_data_clear()
@@ -45,6 +54,16 @@ class ParentTest(AddonTestCase):
         self.camera.parent_type = "BONE"
         self.camera.parent_bone = "Arm"
         self.assert_records_exactly(create_handheld_keys())
+
+    def test_path_parent(self):
+        self.add_path_parent()
+        self.assert_records_exactly(create_handheld_keys())
+
+    def test_commit_that_evaluates_every_frame_pings_the_phone(self):
+        self.add_path_parent()
+        with mock.patch.object(recorder, "_KEEPALIVE_INTERVAL_S", 0):
+            self.record_take(create_handheld_keys(24))
+        self.assertEqual(len(self.phone.list_messages("ping")), 24)
 
     def test_parent_is_unchanged(self):
         parent = self.add_animated_parent(self.camera)

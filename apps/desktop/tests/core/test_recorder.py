@@ -36,6 +36,12 @@ class RecorderTest(SessionTestCase):
         self.assertIsNone(self.host.takes[0].positions)
         self.assertEqual(self.host.takes[0].lens, {LensChannel.FOCUS_M: [10, 10, 10, 4]})
 
+    def test_slow_commit_pings_the_phone_twice_a_second(self):
+        self.host.key_write_duration_s = 0.125
+        self.phone.send_keys(create_pan_keys(197), first_index=3)
+        self.phone.end_take(200)
+        self.assertEqual(len(self.phone.list_messages("ping")), 50)
+
     def test_gap_fails_the_take(self):
         self.phone.send_keys(create_pan_keys(2), first_index=4)
         self.assert_take_fails(5, "didn't reach")
