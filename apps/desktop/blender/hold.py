@@ -7,11 +7,12 @@ from typing import Any
 import bpy
 
 from ..core.geometry import Quaternion, Vector
-from ..core.host import LensChannel
+from ..core.host import LensChannel, LensValues
+from ..core.lens import is_same_value
 from .actions import list_playing_curves
 from .camera_rig import CameraRig
 from .overrides import apply_overrides, evaluate_originals, read_property, restore_originals
-from .units import LENS_PATHS, convert_lens_to_scene
+from .units import LENS_PATHS, convert_lens_to_scene, read_lens
 
 
 class Hold:
@@ -24,6 +25,13 @@ class Hold:
         self._rotation_mode: str | None = None
         self._frame: float = bpy.context.scene.frame_current_final
         self._applied_state: list[Any] = []
+
+    def adopt_lens(self, camera: Any, lens: LensValues) -> None:
+        """Override the keys with those values of `lens` that no frame change has reset yet."""
+        current_lens = read_lens(camera.data)
+        for channel, value in lens.items():
+            if is_same_value(value, current_lens[channel]):
+                self.lens[channel] = value
 
     def apply_to_camera(self, camera: Any) -> None:
         """Cheap when neither the phone nor Blender has changed anything since the last call."""

@@ -16,7 +16,7 @@ from .camera_rig import TRANSFORM_PATHS, CameraRig
 from .cameras import CameraRegistry
 from .hold import Hold
 from .overrides import discard_originals, restore_all_originals, write_property
-from .problems import find_camera_problem, find_scene_problem
+from .problems import find_camera_problem, find_lens_problems, find_scene_problem
 from .take_writer import TakeWriter
 from .units import LENS_PATHS, convert_lens_to_scene, convert_matrix_to_pose, read_lens
 
@@ -28,6 +28,8 @@ class BlenderHost:
         self._cameras = CameraRegistry()
         self._take_writer = TakeWriter()
         self._hold: Hold | None = None
+        # The user's values for keyed lens channels, set while there was no hold.
+        self._pending_lens: dict[LensChannel, float] = {}
         self._is_playing_take = False
         self._needs_lens_undo_step = False
         self.preview_problem: str | None = None
@@ -81,9 +83,11 @@ class BlenderHost:
             self._hold.pose = (orientation, position)
         else:
             self._hold = Hold(camera_id, orientation, position)
+            self._hold.adopt_lens(self._cameras.get_camera(camera_id), self._pending_lens)
         self.reapply_overrides()
 
     def release_camera(self) -> None:
+        self._pending_lens.clear()
         if self._hold:
             self.suspend_overrides()
             self._hold = None
@@ -92,10 +96,14 @@ class BlenderHost:
         camera_data = ensure_single_user_data(self._cameras.get_camera(camera_id))
         for channel, value in changes.items():
             path = LENS_PATHS[channel]
-            if self._hold and list_playing_curves(camera_data, [path]):
+            is_keyed = bool(list_playing_curves(camera_data, [path]))
+            if self._hold and is_keyed:
                 self._hold.lens[channel] = value
+                continue
+            write_property(camera_data, path, convert_lens_to_scene(channel, value))
+            if is_keyed:
+                self._pending_lens[channel] = value
             else:
-                write_property(camera_data, path, convert_lens_to_scene(channel, value))
                 self._needs_lens_undo_step = True
         self.reapply_overrides()
 
@@ -169,4 +177,5 @@ def _describe_camera(camera_id: str, camera: Any, scene_problem: str | None) -> 
         has_dof=True,
         is_animated=bool(list_playing_curves(camera, TRANSFORM_PATHS)),
         problem=scene_problem or find_camera_problem(camera),
+        lens_problems=find_lens_problems(camera.data),
     )

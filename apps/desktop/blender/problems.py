@@ -7,7 +7,7 @@ from typing import Any
 
 import bpy
 
-from ..core.host import RefusalError
+from ..core.host import LensChannel, RefusalError
 from .actions import is_curve_muted, list_action_curves, list_curves
 from .camera_rig import TRANSFORM_PATHS, CameraRig, plays_action_unblended
 from .units import LENS_PATHS
@@ -27,6 +27,15 @@ def find_scene_problem() -> str | None:
 
 def find_camera_problem(camera: Any) -> str | None:
     return next(_list_camera_problems(camera), None)
+
+
+def find_lens_problems(camera_data: Any) -> dict[LensChannel, str]:
+    problems = {}
+    if camera_data.type != "PERSP":
+        problems[LensChannel.FOCAL_MM] = "To zoom, set this camera's Type to Perspective."
+    if camera_data.dof.focus_object:
+        problems[LensChannel.FOCUS_M] = "To pull focus, clear this camera's Focus Object."
+    return problems
 
 
 def _list_camera_problems(camera: Any) -> Iterator[str]:

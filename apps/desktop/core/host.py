@@ -34,6 +34,8 @@ class CameraInfo:
     has_dof: bool
     is_animated: bool
     problem: str | None
+    # Why changing a channel would have no effect. Unlike `problem`, these block no other input.
+    lens_problems: Mapping[LensChannel, str]
 
 
 @dataclass(frozen=True)

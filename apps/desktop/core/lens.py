@@ -3,13 +3,21 @@
 from __future__ import annotations
 
 import math
+from collections.abc import Container
 
-from .host import LensChannel, LensValues
+from .host import CameraInfo, LensChannel, LensValues, RefusalError
 
 
 def is_same_value(first: float, second: float) -> bool:
     """Compare within the wire's six decimals and a host's single precision."""
     return math.isclose(first, second, rel_tol=1e-6, abs_tol=2e-6)
+
+
+def check_lens_channels(camera: CameraInfo, channels: Container[LensChannel]) -> None:
+    """Raise RefusalError if changing one of `channels` would have no effect on `camera`."""
+    for channel, problem in camera.lens_problems.items():
+        if channel in channels:
+            raise RefusalError(problem)
 
 
 class LensTracker:
@@ -32,6 +40,15 @@ class LensTracker:
         }
         self.values.update(changes)
         return changes
+
+    def merge_host_values(self, camera: CameraInfo) -> None:
+        """A refused channel keeps the phone's value, so that repeating it is not a new change."""
+        refused = {
+            channel: value
+            for channel, value in self.values.items()
+            if channel in camera.lens_problems
+        }
+        self.merge_values({**camera.lens, **refused})
 
     def merge_pose_focal(self, focal_mm: float) -> LensValues:
         """Return the change that a pose's `focal` stands for. A hold's first is the baseline."""

@@ -7,7 +7,8 @@ from typing import Callable
 
 from .camera_control import CAMERA_MISSING, CameraControl
 from .connection import Connection
-from .host import Host, RefusalError
+from .host import CameraInfo, Host, RefusalError
+from .lens import check_lens_channels
 from .messages import (
     MalformedMessageError,
     Message,
@@ -77,8 +78,11 @@ class Recorder:
             self._control.select_camera(camera_id)
             self._reporter.report_selection()
         self._host.stop_playback()
-        self._host.set_frame(start_frame)
+        # Setting even the current frame would reset a lens value that the user set over keys.
+        if self._host.get_playhead().frame != start_frame:
+            self._host.set_frame(start_frame)
         anchor = self._control.ensure_anchor()
+        self._control.apply_pending_pose()
         self._buffer = TakeBuffer(take_id, camera_id, start_frame, fps, anchor)
         self._reporter.is_take_running = True
         self._host.start_playback(for_take=True)
@@ -91,7 +95,8 @@ class Recorder:
         if frame_count == 0:
             raise RefusalError("The take was cancelled.")
         take = buffer.build_take(frame_count)
-        self._check_scene(buffer.camera_id, buffer.fps)
+        camera = self._check_scene(buffer.camera_id, buffer.fps)
+        check_lens_channels(camera, take.lens)
         self._control.apply_pending_pose()
         self._stop_recording(buffer)
         name = self._host.write_take(take, self._send_keepalive)
@@ -105,7 +110,8 @@ class Recorder:
             self._next_keepalive_time = self._clock() + _KEEPALIVE_INTERVAL_S
             self._connection.send_message({"t": "ping", "n": 0})
 
-    def _check_scene(self, camera_id: str, fps: float) -> None:
+    def _check_scene(self, camera_id: str, fps: float) -> CameraInfo:
+        """Return the camera, or raise RefusalError if it cannot be recorded at `fps`."""
         scene = self._reporter.scan_scene()
         camera = scene.find_camera(camera_id)
         if camera is None:
@@ -114,6 +120,7 @@ class Recorder:
             raise RefusalError(camera.problem)
         if not math.isclose(scene.fps, fps, rel_tol=1e-5):
             raise RefusalError("The scene's frame rate changed.")
+        return camera
 
     def _stop_recording(self, buffer: TakeBuffer) -> None:
         self._buffer = None

@@ -59,7 +59,7 @@ class SceneReporter:
             # be told from the user's own. So they are reported only while the scene is at rest.
             is_running = self.is_take_running or self._host.get_playhead().is_playing
             if not self.lens.values or not is_running:
-                self.lens.merge_values(selected.lens)
+                self.lens.merge_host_values(selected)
             if not any(camera is selected for camera in cameras):
                 cameras[-1] = selected
         message = {

@@ -6,7 +6,8 @@ from typing import Callable
 
 from .camera_control import CAMERA_MISSING, CameraControl
 from .connection import Connection
-from .host import CameraInfo, Host, LensChannel, RefusalError
+from .host import CameraInfo, Host, LensChannel, LensValues, RefusalError
+from .lens import check_lens_channels
 from .messages import (
     MalformedMessageError,
     Message,
@@ -175,15 +176,23 @@ class Session:
         camera = self._find_drivable_camera()
         if camera and self._release_reason is None:
             self._control.queue_pose(pose)
-            if changes := self._reporter.lens.merge_pose_focal(focal_mm):
-                self._host.set_lens(camera.id, changes)
+            self._apply_lens(camera, self._reporter.lens.merge_pose_focal(focal_mm))
 
     def _handle_lens(self, message: Message) -> None:
         lens = {channel: read(message.get(channel.value)) for channel, read in LENS_READERS.items()}
         lens[LensChannel.DOF_ON] = read_boolean(message.get(LensChannel.DOF_ON.value))
-        camera = self._find_drivable_camera()
-        if camera and (changes := self._reporter.lens.merge_values(lens)):
-            self._host.set_lens(camera.id, changes)
+        if camera := self._find_drivable_camera():
+            self._apply_lens(camera, self._reporter.lens.merge_values(lens))
+
+    def _apply_lens(self, camera: CameraInfo, changes: LensValues) -> None:
+        accepted = {
+            channel: value
+            for channel, value in changes.items()
+            if channel not in camera.lens_problems
+        }
+        if accepted:
+            self._host.set_lens(camera.id, accepted)
+        check_lens_channels(camera, changes)
 
     def _handle_transport(self, message: Message) -> None:
         if self.is_recording:

@@ -27,6 +27,7 @@ class FakeCamera:
     pose: Pose
     lens: dict
     problem: object = None
+    lens_problems: dict = field(default_factory=dict)
     orientation_keys: dict = field(default_factory=dict)
     position_keys: dict = field(default_factory=dict)
 
@@ -94,6 +95,7 @@ class FakeHost:
                 has_dof=True,
                 is_animated=bool(camera.orientation_keys),
                 problem=camera.problem,
+                lens_problems=camera.lens_problems,
             )
             for camera_id, camera in self.cameras.items()
         ]

@@ -6,6 +6,7 @@ from desktop.tests.blender_case import (
     evaluate_object,
     insert_keys,
     list_all_curves,
+    read_keyframes,
 )
 from desktop.tests.phone import create_key, create_pan_keys
 
@@ -60,6 +61,22 @@ class LensTest(AddonTestCase):
         self.phone.request("release")
         self.assert_all_close(evaluate_lens(self.camera, "lens", range(1, 31)), expected, 1e-4)
 
+    def test_zoom_set_over_keys_with_live_off_is_recorded_as_seen(self):
+        self.animate_zoom()
+        self.phone.change_lens(focalMm=20)
+        self.phone.record_take([create_key(focal_mm=20)] * 5)
+        self.phone.request("release")
+        self.assertEqual(evaluate_lens(self.camera, "lens", ZOOM_FRAMES), [20] * 5)
+
+    def test_zoom_that_a_scrub_has_reset_is_not_recorded(self):
+        self.animate_zoom()
+        expected = read_keyframes(self.camera.data, "lens")
+        self.phone.change_lens(focalMm=20)
+        for frame in (2, 1):
+            self.phone.request("scrub", frame=frame)
+        self.assertEqual(self.phone.record_take(create_pan_keys(5))["t"], "take.done")
+        self.assertEqual(read_keyframes(self.camera.data, "lens"), expected)
+
     def test_lens_change_leaves_a_camera_with_the_same_data_unchanged(self):
         other = add_object("Other", self.camera.data)
         self.phone.change_lens(focalMm=85)
@@ -81,3 +98,28 @@ class LensTest(AddonTestCase):
         expected = evaluate_matrices(other, range(1, 31))
         self.assert_records_exactly(create_handheld_keys())
         self.assert_motion(other, expected)
+
+
+class IneffectiveLensTest(AddonTestCase):
+    def setUp(self):
+        super().setUp()
+        self.camera.data.dof.focus_object = add_object("Subject")
+        self.select_camera()
+
+    def test_focus_change_with_a_focus_object_is_refused_at_once(self):
+        self.phone.change_lens(focusM=3)
+        self.assertIn("Focus Object", self.phone.receive("released")["reason"])
+        self.assertEqual(self.camera.data.dof.focus_distance, 10)
+
+    def test_focus_pull_with_a_focus_object_fails_the_take(self):
+        self.assertIn("Focus Object", self.phone.record_take(ZOOM_KEYS)["reason"])
+        self.assertIsNone(self.camera.animation_data)
+
+    def test_take_that_leaves_the_focus_unchanged_is_recorded(self):
+        self.record_take([create_key(focal_mm=50), create_key(focal_mm=60)])
+        self.assertEqual(evaluate_lens(self.camera, "lens", (1, 2)), [50, 60])
+
+    def test_zoom_on_an_orthographic_camera_fails_the_take(self):
+        self.camera.data.type = "ORTHO"
+        reply = self.phone.record_take([create_key(focal_mm=50), create_key(focal_mm=60)])
+        self.assertIn("Perspective", reply["reason"])

@@ -147,3 +147,25 @@ class LensTest(SessionTestCase):
         self.phone.request("pause")
         self.scan_scene()
         self.assertEqual(self.phone.get_selected_camera()["focalMm"], 70)
+
+
+class RefusedLensChannelTest(SessionTestCase):
+    def setUp(self):
+        super().setUp()
+        self.camera.lens_problems = {LensChannel.FOCUS_M: "Focus is automatic."}
+        self.scan_scene()
+        self.phone.change_lens(focusM=3)
+        self.phone.receive("released")
+        self.phone.request("release")
+        self.scan_scene()
+
+    def test_repeating_the_refused_value_does_not_block_other_channels(self):
+        self.phone.change_lens(focusM=3, aperture=8)
+        self.assertEqual(self.host.lens_changes, [{LensChannel.APERTURE: 8}])
+        self.assertEqual(self.phone.list_messages("released"), [])
+
+    def test_hosts_value_is_reported_once_the_problem_is_gone(self):
+        self.phone.messages.clear()
+        self.camera.lens_problems = {}
+        self.scan_scene()
+        self.assertEqual(self.phone.receive("scene")["cameras"][0]["focusM"], 10)
