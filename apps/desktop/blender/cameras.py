@@ -11,6 +11,11 @@ from ..core.camera_control import CAMERA_MISSING
 from ..core.host import RefusalError
 
 
+def get_datablock_id(datablock: Any) -> int:
+    """Return a number that survives renaming and undo, but not opening a file."""
+    return datablock.session_uid if bpy.app.version >= (4, 1, 0) else datablock.as_pointer()
+
+
 class CameraRegistry:
     """Keeps names and never objects, because undo invalidates every reference."""
 
@@ -20,8 +25,7 @@ class CameraRegistry:
         self._names: dict[str, str] = {}
 
     def get_camera_id(self, camera: Any) -> str:
-        number = camera.session_uid if bpy.app.version >= (4, 1, 0) else camera.as_pointer()
-        return f"{self._prefix}-{number:x}"
+        return f"{self._prefix}-{get_datablock_id(camera):x}"
 
     def list_cameras(self) -> dict[str, Any]:
         objects = bpy.context.scene.objects

@@ -30,12 +30,14 @@ class BlenderHost:
         self._hold: Hold | None = None
         # The user's values for keyed lens channels, set while there was no hold.
         self._pending_lens: dict[LensChannel, float] = {}
-        self._is_playing_take = False
+        self._take_start: timeline.SceneFrame | None = None
         self._needs_lens_undo_step = False
         self.preview_problem: str | None = None
 
     def get_scene(self) -> SceneInfo:
         bpy.context.evaluated_depsgraph_get()
+        cameras = self._cameras.list_cameras()
+        self._detach_duplicates(cameras)
         scene = bpy.context.scene
         render = scene.render
         scene_problem = find_scene_problem()
@@ -43,7 +45,7 @@ class BlenderHost:
         return SceneInfo(
             cameras=[
                 _describe_camera(camera_id, camera, scene_problem)
-                for camera_id, camera in self._cameras.list_cameras().items()
+                for camera_id, camera in cameras.items()
             ],
             active_camera_id=self._cameras.get_camera_id(scene.camera) if scene.camera else None,
             # fps_base is single precision: 1.001 is stored as 1.00100005.
@@ -61,8 +63,8 @@ class BlenderHost:
         timeline.set_frame(frame)
 
     def start_playback(self, *, for_take: bool) -> None:
-        self._is_playing_take = for_take
         if for_take:
+            self._take_start = timeline.get_scene_frame()
             # Without a step of its own, undoing the take would also undo the lens chosen for it.
             if self._needs_lens_undo_step:
                 self._push_undo_step("Dollyhand Lens")
@@ -70,8 +72,10 @@ class BlenderHost:
         timeline.start_playback()
 
     def stop_playback(self) -> None:
-        self._is_playing_take = False
+        take_start, self._take_start = self._take_start, None
         timeline.stop_playback()
+        if take_start:
+            timeline.restore_scene_frame(take_start)
 
     def get_camera_pose(self, camera_id: str) -> Pose:
         bpy.context.evaluated_depsgraph_get()
@@ -117,7 +121,15 @@ class BlenderHost:
         take = dataclasses.replace(take, lens={**held_lens, **take.lens})
         self.suspend_overrides()
         camera = self._cameras.get_camera(take.camera_id)
-        name = self._take_writer.write_take(camera, take, report_progress)
+        try:
+            name = self._take_writer.write_take(camera, take, report_progress)
+        except RefusalError:
+            raise
+        except Exception:
+            # Some channels may be written. Undo reverts only what a step has recorded.
+            self._push_undo_step("Dollyhand Incomplete Take")
+            bpy.ops.ed.undo()
+            raise
         if self._hold:
             self._hold.lens.clear()
         timeline.set_frame(take.start_frame)
@@ -139,7 +151,7 @@ class BlenderHost:
 
     def reapply_overrides(self) -> None:
         """Put back what a frame change or a save has reset. May raise RefusalError."""
-        if self._is_playing_take:
+        if self._take_start:
             timeline.extend_playback_range()
         if self._hold:
             self._hold.apply_to_camera(self._cameras.get_camera(self._hold.camera_id))
@@ -149,6 +161,7 @@ class BlenderHost:
         if self._hold:
             with suppress(RefusalError):
                 self._hold.update_originals(self._cameras.get_camera(self._hold.camera_id))
+            self._detach_duplicates(self._cameras.list_cameras())
         restore_all_originals()
 
     def reset_camera_ids(self) -> None:
@@ -163,6 +176,12 @@ class BlenderHost:
     def keep_framing(self) -> None:
         if self._hold:
             discard_originals(self._cameras.get_camera(self._hold.camera_id))
+
+    def _detach_duplicates(self, cameras: dict[str, Any]) -> None:
+        """A duplicate of the held camera inherits its originals, and must not be reset to them."""
+        if self._hold and self._hold.camera_id in cameras:
+            for camera_id in cameras.keys() - {self._hold.camera_id}:
+                discard_originals(cameras[camera_id])
 
     def _push_undo_step(self, name: str) -> None:
         bpy.ops.ed.undo_push(message=name)

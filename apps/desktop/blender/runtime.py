@@ -10,6 +10,7 @@ import bpy
 from ..core.host import RefusalError
 from ..core.pairing_file import PairingFileError
 from ..core.server import Server, ServerSettings
+from .cameras import get_datablock_id
 from .host import BlenderHost
 
 _RENDER_REASON = "Blender started a render."
@@ -23,6 +24,7 @@ class Plugin:
         self.server: Server | None = None
         self.error: str | None = None
         self._drawn_state: object = None
+        self._scene_id: int | None = None
         self._render_may_start = threading.Event()
         self._render_may_start.set()
 
@@ -76,6 +78,11 @@ class Plugin:
         if not self._render_may_start.is_set():
             self.reclaim_camera(_RENDER_REASON)
             self._render_may_start.set()
+        scene_id = get_datablock_id(bpy.context.scene)
+        if scene_id != self._scene_id:
+            # The camera may be in both scenes, but their units and timelines can differ.
+            self._scene_id = scene_id
+            self.reclaim_camera("Another scene was opened in Blender.")
         try:
             self.host.reapply_overrides()
         except RefusalError as error:

@@ -2,7 +2,7 @@
 
 from __future__ import annotations
 
-from collections.abc import Mapping
+from collections.abc import Container, Mapping
 from typing import Any, Callable, NamedTuple
 
 import bpy
@@ -14,7 +14,7 @@ from .actions import (
     create_take_curves,
     ensure_editable_curves,
     ensure_single_user_data,
-    list_playing_curves,
+    list_curves,
 )
 from .camera_rig import TRANSFORM_PATHS, CameraRig
 from .curve_splice import ProtectedSides, find_protected_sides, splice_keys
@@ -83,10 +83,12 @@ class TakeWriter:
 def _find_camera_sides(
     camera: Any, frames: range, transform: Mapping[str, Any], lens: Mapping[str, Any]
 ) -> ProtectedSides:
+    def list_keyed_curves(object_paths: Container[str], data_paths: Container[str]) -> list[Any]:
+        curves = list_curves(camera, object_paths) + list_curves(camera.data, data_paths)
+        return [curve for curve in curves if curve.keyframe_points]
+
     return find_protected_sides(
         frames,
-        camera_curves=list_playing_curves(camera, TRANSFORM_PATHS)
-        + list_playing_curves(camera.data, LENS_PATHS.values()),
-        replaced_curves=list_playing_curves(camera, transform)
-        + list_playing_curves(camera.data, lens),
+        camera_curves=list_keyed_curves(TRANSFORM_PATHS, LENS_PATHS.values()),
+        replaced_curves=list_keyed_curves(transform, lens),
     )

@@ -2,11 +2,19 @@
 
 from __future__ import annotations
 
+from typing import NamedTuple
+
 import bpy
 
+from .cameras import get_datablock_id
 from .overrides import apply_overrides, read_original, restore_originals
 
 MAX_FRAME = bpy.types.Scene.bl_rna.properties["frame_current"].hard_max
+
+
+class SceneFrame(NamedTuple):
+    scene_id: int
+    frame: int
 
 
 def get_frame_range() -> tuple[int, int]:
@@ -17,6 +25,16 @@ def get_frame_range() -> tuple[int, int]:
 
 def set_frame(frame: int) -> None:
     bpy.context.scene.frame_set(min(max(frame, -MAX_FRAME), MAX_FRAME))
+
+
+def get_scene_frame() -> SceneFrame:
+    return SceneFrame(get_datablock_id(bpy.context.scene), bpy.context.scene.frame_current)
+
+
+def restore_scene_frame(saved: SceneFrame) -> None:
+    for scene in bpy.data.scenes:
+        if get_datablock_id(scene) == saved.scene_id:
+            scene.frame_set(saved.frame)
 
 
 def is_playing() -> bool:

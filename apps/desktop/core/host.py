@@ -82,7 +82,8 @@ class Host(Protocol):
     def start_playback(self, *, for_take: bool) -> None:
         """Play in real time. For a take, continue after the last frame instead of looping."""
 
-    def stop_playback(self) -> None: ...
+    def stop_playback(self) -> None:
+        """After a take, also return the scene that played to the frame where it started."""
 
     def get_camera_pose(self, camera_id: str) -> Pose:
         """Return the pose at the current frame, or raise RefusalError."""

@@ -61,7 +61,7 @@ class Recorder:
 
     def fail_take(self, take_id: str, reason: str) -> None:
         if self._buffer and self._buffer.id == take_id:
-            self._stop_recording(self._buffer)
+            self._stop_recording()
         self._send_answer({"t": "take.failed", "take": take_id, "reason": reason})
 
     def fail_current_take(self, reason: str) -> None:
@@ -98,7 +98,7 @@ class Recorder:
         camera = self._check_scene(buffer.camera_id, buffer.fps)
         check_lens_channels(camera, take.lens)
         self._control.apply_pending_pose()
-        self._stop_recording(buffer)
+        self._stop_recording()
         name = self._host.write_take(take, self._send_keepalive)
         self._send_answer(
             {"t": "take.done", "take": buffer.id, "frames": frame_count, "name": name}
@@ -122,15 +122,15 @@ class Recorder:
             raise RefusalError("The scene's frame rate changed.")
         return camera
 
-    def _stop_recording(self, buffer: TakeBuffer) -> None:
+    def _stop_recording(self) -> None:
         self._buffer = None
         self._reporter.is_take_running = False
         self._host.stop_playback()
-        self._host.set_frame(buffer.start_frame)
 
     def _send_answer(self, answer: Message) -> None:
         self._answered_take_id = answer["take"]
         self._connection.send_message(answer)
-        # The next take may begin at once, and must start from the lens at the restored frame.
-        self._reporter.scan_scene()
-        self._reporter.report_scene()
+        if not self._connection.is_closed:
+            # The next take may begin at once, and must start from the lens at the restored frame.
+            self._reporter.scan_scene()
+            self._reporter.report_scene()

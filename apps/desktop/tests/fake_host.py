@@ -118,7 +118,8 @@ class FakeHost:
         self._is_playing_take = for_take
 
     def stop_playback(self):
-        self._frame = self.get_playhead().frame
+        if not self._is_playing_take:
+            self._frame = self.get_playhead().frame
         self._play_start_time = None
 
     def get_camera_pose(self, camera_id):

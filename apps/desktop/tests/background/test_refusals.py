@@ -87,6 +87,12 @@ class RefusalTest(AddonTestCase):
         self.add_location_curve().modifiers.new("NOISE")
         self.assert_refused("modifier")
 
+    def test_muted_modifier_on_a_curve_without_keys_is_accepted(self):
+        curve = self.add_location_curve()
+        curve.keyframe_points.clear()
+        curve.modifiers.new("FNGENERATOR").mute = True
+        self.assert_records_exactly(create_handheld_keys())
+
     def test_muted_curve(self):
         self.add_location_curve().mute = True
         self.assert_refused("Unmute")

@@ -1,5 +1,6 @@
 import bpy
 
+from desktop import blender_addon
 from desktop.tests.blender_case import insert_keys
 from desktop.tests.phone import create_pan, create_pan_keys
 from desktop.tests.window.event_loop import WindowTestCase, call_on_main_thread
@@ -66,6 +67,19 @@ class PlaybackTest(WindowTestCase):
         self.assertIn("Undo", self.phone.receive("take.failed")["reason"])
         self.phone.request("release")
         self.assertEqual(self.phone.record_take(create_pan_keys(8))["t"], "take.done")
+
+    def test_disabling_the_addon_during_a_take_restores_the_scene(self):
+        def read_state():
+            is_playing = bpy.context.screen.is_animation_playing
+            return (self.get_camera_matrix(), self.scene.use_preview_range, is_playing)
+
+        expected = call_on_main_thread(read_state)
+        self.phone.begin_take()
+        self.phone.send_pose(create_pan(30))
+        call_on_main_thread(blender_addon.unregister)
+        self.addCleanup(blender_addon.register)
+        self.phone.wait_until(lambda: self.phone.is_closed)
+        self.assertEqual(call_on_main_thread(read_state), expected)
 
     def test_timer_survives_opening_another_file_during_a_take(self):
         self.phone.begin_take()
