@@ -7,10 +7,11 @@ defineConformanceTests(async (ports) => {
   let nowMs = 0;
   const plugin = await startStandInPlugin({ ...ports, clock: { getMonotonicMs: () => nowMs } });
 
-  function getCameraSnapshot({ id }: { id: string }) {
+  function getCameraSnapshot({ id, name }: { id: string; name: string }) {
     const { orientation, position, lens } = plugin.getCameraState(id);
     return {
       id,
+      name,
       orientation,
       position,
       focalMm: lens.focalMm,
@@ -31,6 +32,9 @@ defineConformanceTests(async (ports) => {
       // Timers of equal duration fire in order, so the plugin's check runs before this resolves.
       await delay(TIMEOUT_CHECK_INTERVAL_MS);
     },
+    setCameras: async (cameras) => plugin.setCameras(cameras),
+    setFrameRate: async (fps) => plugin.setFrameRate(fps),
+    releaseCamera: async (reason) => plugin.releaseCamera(reason),
     stop: plugin.stop,
   };
 });

@@ -46,6 +46,9 @@ export async function startPluginProcess(
     getState: () => sendCommand({ command: 'state' }),
     issueNewCode: async () => (await sendCommand({ command: 'newCode' })).code,
     advanceClock: (seconds) => sendCommand({ command: 'advanceClock', seconds }),
+    setCameras: (cameras) => sendCommand({ command: 'setCameras', cameras }),
+    setFrameRate: (fps) => sendCommand({ command: 'setFrameRate', fps }),
+    releaseCamera: (reason) => sendCommand({ command: 'releaseCamera', reason }),
     stop: async () => {
       child.stdin.end();
       await exit;

@@ -2,11 +2,17 @@ import type { Quat, Vec3 } from '@motion/types';
 
 export interface CameraSnapshot {
   id: string;
+  name: string;
   /** In the protocol's axes, on the current frame. */
   orientation: Quat;
   position: Vec3;
   focalMm: number;
   keyedFrames: readonly number[];
+}
+
+export interface CameraSetup {
+  name: string;
+  problem?: string;
 }
 
 /** When requested, 0 means any free port. */
@@ -24,6 +30,11 @@ export interface PluginUnderTest extends Ports {
   issueNewCode(): Promise<string>;
   /** Resolves after the plugin has acted on every timeout that the new time has passed. */
   advanceClock(seconds: number): Promise<void>;
+  /** Replaces the scene's cameras. One whose name is already in the scene keeps its id and keys. */
+  setCameras(cameras: CameraSetup[]): Promise<void>;
+  setFrameRate(fps: number): Promise<void>;
+  /** Takes the held camera back, as the host does on undo. */
+  releaseCamera(reason: string): Promise<void>;
   /** May be called more than once. */
   stop(): Promise<void>;
 }

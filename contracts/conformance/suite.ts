@@ -1,6 +1,7 @@
 import { defineAccessTests } from './cases/access';
 import { defineAuthenticationTests } from './cases/authentication';
 import { defineDiscoveryTests } from './cases/discovery';
+import { defineHostEditTests } from './cases/hostEdits';
 import { defineLensTests } from './cases/lens';
 import { defineLimitTests } from './cases/limits';
 import { defineMessageTests } from './cases/messages';
@@ -25,6 +26,7 @@ export function defineConformanceTests(startPlugin: StartPlugin) {
   describe('pose', () => definePoseTests(harness));
   describe('lens', () => defineLensTests(harness));
   describe('takes', () => defineTakeTests(harness));
+  describe('edits in the host', () => defineHostEditTests(harness));
   describe('message validation', () => defineMessageTests(harness));
   describe('limits and timeouts', () => defineLimitTests(harness));
 }

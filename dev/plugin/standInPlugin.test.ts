@@ -2,7 +2,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { IDENTITY, ZERO_VECTOR } from '@motion/quaternion';
 
-import { expectPanFrom } from '../../contracts/conformance/assertions';
 import {
   buildKey,
   buildPan,
@@ -52,11 +51,6 @@ describe('options', () => {
     const client = await pairWithNewPlugin({ cameras: [] });
     await client.sendAndFlush({ t: 'want', upTo: 2 }, buildPose(IDENTITY));
     expect(await client.waitForLatest('scene')).toMatchObject({ cameras: [], selected: null });
-  });
-
-  it('lists at most 1,000 cameras with names of at most 128 characters', async () => {
-    plugin = await startStandInPlugin({ cameras: Array(1001).fill('x'.repeat(129)) });
-    expect(plugin.getScene().cameras.map(({ name }) => name.length)).toEqual(Array(1000).fill(128));
   });
 
   it("fails a take with the camera's problem", async () => {
@@ -114,30 +108,6 @@ describe('handle', () => {
     expect(plugin.getTakes()).toEqual([
       { id: TAKE_ID, cameraId: 'camera-2', startFrame: 7, fps: 24, keys },
     ]);
-  });
-
-  it('ignores poses from releaseCamera until the phone answers with release', async () => {
-    const client = await pairWithNewPlugin();
-    const origin = plugin.getCameraState('camera-1');
-    await client.sendAndFlush(buildPose(buildPan(10)));
-    plugin.releaseCamera('Undo.');
-    await client.sendAndFlush(buildPose(buildPan(20)));
-    expect(client.listMessages('released')).toEqual([{ t: 'released', reason: 'Undo.' }]);
-    expectPanFrom(origin, plugin.getCameraState('camera-1'), 0);
-    await client.sendAndFlush({ t: 'release' }, buildPose(buildPan(30)));
-    expectPanFrom(origin, plugin.getCameraState('camera-1'), 30);
-  });
-
-  it('fails a take and selects another camera when setCameras removes its camera', async () => {
-    const client = await pairWithNewPlugin();
-    await client.sendAndFlush(buildTakeBegin('camera-1', 1));
-    plugin.setCameras(['Close-up']);
-    await client.sendAndFlush();
-    expect(client.listMessages('take.failed', 'released')).toMatchObject([
-      { t: 'take.failed' },
-      { t: 'released' },
-    ]);
-    expect((await client.waitForLatest('scene')).selected).toBe('camera-2');
   });
 
   it('denies a token after forgetPhones', async () => {

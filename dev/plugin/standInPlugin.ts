@@ -70,6 +70,7 @@ export interface StandInPlugin {
   subscribeToMessages(listener: (message: PhoneMessage) => void): Unsubscribe;
   /** A camera whose name is already in the scene keeps its id, keys and lens. */
   setCameras(cameras: CameraOption[]): void;
+  setFrameRate(fps: number): void;
   /** Takes the camera back, as an undo in the host does, and sends `released`. */
   releaseCamera(reason: string): void;
   /** Deletes every token. An open session stays open. */
@@ -155,6 +156,7 @@ export async function startStandInPlugin(
       scene.setCameras(cameraOptions);
       connections.getSession()?.handleCamerasChange(selected?.isAnchored() ? selected.id : null);
     },
+    setFrameRate: (newFps) => scene.timeline.setFrameRate(newFps),
     releaseCamera: (reason) => {
       scene.getSelectedCamera()?.releaseHold();
       connections.getSession()?.reclaimCamera(reason);

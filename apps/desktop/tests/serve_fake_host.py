@@ -15,7 +15,7 @@ sys.path.insert(0, str(Path(__file__).resolve().parents[2]))
 
 from desktop.core.host import LensChannel
 from desktop.core.server import Server, ServerSettings
-from desktop.tests.fake_host import AdjustableClock, FakeHost
+from desktop.tests.fake_host import AdjustableClock, FakeHost, create_camera
 
 
 def describe_camera(host, camera_id):
@@ -23,11 +23,22 @@ def describe_camera(host, camera_id):
     camera = host.cameras[camera_id]
     return {
         "id": camera_id,
+        "name": camera.name,
         "position": pose.position,
         "orientation": pose.orientation,
         "focalMm": camera.lens[LensChannel.FOCAL_MM],
         "keyedFrames": sorted(camera.orientation_keys),
     }
+
+
+def replace_cameras(host, setups):
+    existing = {camera.name: (camera_id, camera) for camera_id, camera in host.cameras.items()}
+    host.cameras = {}
+    for setup in setups:
+        name = setup["name"]
+        camera_id, camera = existing.get(name, (f"camera-{name}", create_camera(name)))
+        camera.problem = setup.get("problem")
+        host.cameras[camera_id] = camera
 
 
 def run_command(request, server, host, clock):
@@ -40,9 +51,16 @@ def run_command(request, server, host, clock):
         return {"code": server.authenticator.code}
     if command == "advanceClock":
         clock.advance(request["seconds"])
-        server.poll()
-        return {}
-    raise ValueError(f"unknown command {command!r}")
+    elif command == "setCameras":
+        replace_cameras(host, request["cameras"])
+    elif command == "setFrameRate":
+        host.fps = request["fps"]
+    elif command == "releaseCamera":
+        server.reclaim_camera(request["reason"])
+    else:
+        raise ValueError(f"unknown command {command!r}")
+    server.poll()
+    return {}
 
 
 def forward_lines(lines):

@@ -133,6 +133,22 @@ export function defineTakeTests(harness: Harness) {
     await expectFailureWithoutKeys();
   });
 
+  it.each([
+    ['removes its camera', () => harness.plugin.setCameras([{ name: 'Other' }])],
+    [
+      'gives its camera a problem',
+      () => harness.plugin.setCameras([{ name: camera.name, problem: 'It is locked.' }]),
+    ],
+    ['changes the frame rate', () => harness.plugin.setFrameRate(24000 / 1001)],
+    ['takes the camera back', () => harness.plugin.releaseCamera('Undo was used.')],
+  ])('fails a take during which the host %s', async (_, editScene) => {
+    await client.sendAndFlush(buildTakeBegin(camera.id, 50), buildTakeKeys(0, buildPanKeys(2)));
+    await editScene();
+    await client.sendAndFlush(buildTakeEnd(2));
+    await expectFailureWithoutKeys();
+    expect(await client.waitForLatest('frame')).toMatchObject({ frame: 50, playing: false });
+  });
+
   it.each(phoneMessages.malformedTake)('fails a take with $name', async ({ text }) => {
     client.sendMessages(buildTakeBegin(camera.id, 1));
     client.socket.send(text);

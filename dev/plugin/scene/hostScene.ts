@@ -92,6 +92,9 @@ export class HostScene {
   describeScene(): Scene {
     const { fps, start, end } = this.timeline.getState();
     const listedCameras = [...this.cameras.values()].slice(0, MAX_CAMERAS);
+    if (this.selectedCamera && !listedCameras.includes(this.selectedCamera)) {
+      listedCameras[MAX_CAMERAS - 1] = this.selectedCamera;
+    }
     return {
       t: 'scene',
       cameras: listedCameras.map((camera) => camera.describeCamera()),

@@ -20,7 +20,7 @@ export class Timeline {
   private originFrame = START_FRAME;
   private originTimeMs = 0;
 
-  constructor(readonly fps: number) {}
+  constructor(private fps: number) {}
 
   getFrame(): number {
     if (this.mode === 'paused') {
@@ -40,6 +40,11 @@ export class Timeline {
     this.mode = mode;
     this.originFrame = frame;
     this.originTimeMs = performance.now();
+  }
+
+  setFrameRate(fps: number): void {
+    this.setMode(this.mode);
+    this.fps = fps;
   }
 
   scrubTo(frame: number): void {

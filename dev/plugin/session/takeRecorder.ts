@@ -7,6 +7,7 @@ import type { PhoneMessageOfType } from './phoneMessages';
 // The phone rounds numbers to 6 decimals.
 const FPS_TOLERANCE = 1e-5;
 const MISSING_KEYS_REASON = 'Some of the take was lost on the way.';
+const FRAME_RATE_REASON = 'The scene now has a different frame rate.';
 
 /** Buffers a take's keys, and writes them to the scene only when all have arrived. */
 export class TakeRecorder {
@@ -28,8 +29,8 @@ export class TakeRecorder {
     const problem = this.scene.getCameraProblem(camera);
     if (problem !== null) {
       this.failTake(take, problem);
-    } else if (Math.abs(fps - this.scene.timeline.fps) > FPS_TOLERANCE) {
-      this.failTake(take, 'The scene now has a different frame rate.');
+    } else if (!this.isSceneFrameRate(fps)) {
+      this.failTake(take, FRAME_RATE_REASON);
     } else {
       this.openTake = { id: take, cameraId: camera, startFrame: start, fps, keys: [] };
       this.scene.selectCamera(camera);
@@ -56,6 +57,8 @@ export class TakeRecorder {
       this.failTake(take, 'The take was abandoned.');
     } else if (this.openTake?.id !== take || this.openTake.keys.length !== frames) {
       this.failTake(take, MISSING_KEYS_REASON);
+    } else if (!this.isSceneFrameRate(this.openTake.fps)) {
+      this.failTake(take, FRAME_RATE_REASON);
     } else {
       const name = this.scene.commitTake(this.openTake);
       this.closeTake(take, { t: 'take.done', take, frames, name });
@@ -72,6 +75,10 @@ export class TakeRecorder {
     if (this.openTake) {
       this.failTake(this.openTake.id, reason);
     }
+  }
+
+  private isSceneFrameRate(fps: number): boolean {
+    return Math.abs(fps - this.scene.timeline.getState().fps) <= FPS_TOLERANCE;
   }
 
   private closeTake(takeId: string, result: PluginMessage): void {
