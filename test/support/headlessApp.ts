@@ -45,12 +45,14 @@ export async function startHeadlessApp(options: HeadlessOptions = {}) {
 }
 
 /** Also pairs, shows the viewfinder and feeds the first sensor samples. */
-export async function startPairedApp(options: HeadlessOptions = {}) {
+export async function startPairedApp({
+  motion = new MotionScript(),
+  ...options
+}: HeadlessOptions & { motion?: MotionScript } = {}) {
   const app = await startHeadlessApp(options);
   await app.store.set(connectAtom, { address: PLUGIN_ADDRESS, code: '0427' });
   await flushPromises();
   const session = app.store.get(sessionAtom)!;
-  const motion = new MotionScript();
   const holdStill = (durationSec: number) => app.device.feedSamples(motion.holdStill(durationSec));
   session.setViewfinderVisible(true);
   holdStill(0.1);

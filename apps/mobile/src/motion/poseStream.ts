@@ -55,6 +55,12 @@ export class PoseStream {
     this.pictureToDevice = fromPanTiltRoll(0, 0, -toRadians(rotationDeg));
   }
 
+  /** Makes the next pose set a level origin, as the first one does. */
+  resetOrigin(): void {
+    this.origin = null;
+    this.latestPose = null;
+  }
+
   /** Makes the phone's present pose stand for the artist's framing, and resets the smoothing. */
   recenter(): void {
     if (!this.latestSample) {

@@ -8,6 +8,7 @@ import { changeSettings, getSettings } from '@shell/document/computers';
 import type { ControlSettings } from '@shell/document/schema';
 import { documentAtom, EDIT_WRITE_DELAY_MS, updateDocumentAtom } from '@shell/state/document';
 
+import { ChangeTracker } from './changeTracker';
 import type { SessionContext } from './context';
 
 function pickLens({ focalMm, dofOn, aperture, focusM }: Lens): Lens {
@@ -24,8 +25,7 @@ export class Controls {
    * host's value back would override a keyed zoom.
    */
   private poseFocalMm: number;
-  private lensRevision = 0;
-  private acknowledgedLensRevision = 0;
+  private readonly lensChanges: ChangeTracker;
 
   constructor(
     private readonly context: SessionContext,
@@ -33,6 +33,7 @@ export class Controls {
   ) {
     this.lens = pickLens(getSettings(context.get(documentAtom), context.computerId));
     this.poseFocalMm = this.lens.focalMm;
+    this.lensChanges = new ChangeTracker(context);
   }
 
   getPoseFocalMm(): number {
@@ -53,20 +54,16 @@ export class Controls {
     if (!link) {
       return;
     }
-    const wasAcknowledged = this.isLensAcknowledged();
     this.lens = { ...this.lens, ...changes };
     this.poseFocalMm = changes.focalMm ?? this.poseFocalMm;
-    this.lensRevision += 1;
     this.storeSettings(changes);
     link.sendState({ t: 'lens', ...this.lens });
-    if (wasAcknowledged) {
-      this.requestLensAcknowledgement();
-    }
+    this.lensChanges.trackChange();
   }
 
   /** Takes the lens of a newly selected or reconnected camera, so that connecting changes none. */
   resetLens(hostLens: Lens): void {
-    this.acknowledgedLensRevision = this.lensRevision;
+    this.lensChanges.clearPendingChanges();
     this.poseFocalMm = hostLens.focalMm;
     this.followHostLens(hostLens);
   }
@@ -74,24 +71,13 @@ export class Controls {
   /** Ignored while the user's own changes are in flight: `hostLens` may echo an older one. */
   followHostLens(hostLens: Lens): void {
     const lens = pickLens(hostLens);
-    if (this.isLensAcknowledged() && JSON.stringify(lens) !== JSON.stringify(this.lens)) {
+    if (
+      !this.lensChanges.hasPendingChanges() &&
+      JSON.stringify(lens) !== JSON.stringify(this.lens)
+    ) {
       this.lens = lens;
       this.storeSettings(lens);
     }
-  }
-
-  private isLensAcknowledged(): boolean {
-    return this.acknowledgedLensRevision === this.lensRevision;
-  }
-
-  private requestLensAcknowledgement(): void {
-    const sentRevision = this.lensRevision;
-    this.context.getLink()?.requestAcknowledgement(() => {
-      this.acknowledgedLensRevision = Math.max(this.acknowledgedLensRevision, sentRevision);
-      if (!this.isLensAcknowledged()) {
-        this.requestLensAcknowledgement();
-      }
-    });
   }
 
   private storeSettings(changes: Partial<ControlSettings>): void {

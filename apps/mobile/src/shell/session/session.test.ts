@@ -3,7 +3,12 @@ import { IDENTITY } from '@motion/quaternion';
 import { flushPromises } from '../../../../../test/support/fakeClock';
 import { buildCamera, FakePlugin } from '../../../../../test/support/fakePlugin';
 import { startPairedApp } from '../../../../../test/support/headlessApp';
-import { fromDegrees, toDegrees } from '../../../../../test/support/motionScript';
+import {
+  fromDegrees,
+  getAngleDeg,
+  MotionScript,
+  toDegrees,
+} from '../../../../../test/support/motionScript';
 
 async function startTurnedApp() {
   const app = await startPairedApp();
@@ -126,6 +131,32 @@ describe('timeline', () => {
     expect(plugin.getReceived('scrub')).toEqual([{ t: 'scrub', frame }]);
   });
 
+  test('a take starts at the last scrubbed frame, not at the echo of an earlier scrub', async () => {
+    const { session, plugin } = await startPairedApp();
+    session.timeline.scrubTo(60);
+    session.timeline.scrubTo(100);
+    plugin.send({ t: 'frame', frame: 60, playing: false });
+    await flushPromises();
+    session.startTake();
+    expect(plugin.getReceived('take.begin')).toMatchObject([{ start: 100 }]);
+  });
+
+  test("the host's frame is shown again once it has read a scrub", async () => {
+    const { store, session, plugin } = await startPairedApp();
+    session.timeline.scrubTo(60);
+    plugin.send({ t: 'frame', frame: 5, playing: false });
+    await flushPromises();
+    expect(store.get(session.timeline.frameAtom)).toBe(5);
+  });
+
+  test("a scrub lost with the link gives way to the host's frame", async () => {
+    const { store, session, plugin, clock } = await startPairedApp();
+    session.timeline.scrubTo(60);
+    plugin.dropConnection();
+    await clock.advance(2000);
+    expect(store.get(session.timeline.frameAtom)).toBe(1);
+  });
+
   test.each([
     ['reaches its end', [210, 224]],
     ['loops before its last frame is reported', [210, 2]],
@@ -149,6 +180,26 @@ describe('timeline', () => {
 });
 
 describe('tracking', () => {
+  test('a phone paired flat in landscape arrives at the framing if its rotation is reported late', async () => {
+    const motion = new MotionScript(fromDegrees(0, -90, 90));
+    const { plugin, device, holdStill } = await startPairedApp({ motion });
+    device.rotation.emit(90);
+    holdStill(0.1);
+    device.feedSamples(motion.turnTo(fromDegrees(0, 0, 90), 1));
+    holdStill(1);
+    expect(getAngleDeg(plugin.getReceived('pose').at(-1)!.q, IDENTITY)).toBeCloseTo(0, 0);
+  });
+
+  test('a later screen rotation keeps the origin', async () => {
+    const { plugin, device, motion, holdStill } = await startPairedApp();
+    device.rotation.emit(0);
+    holdStill(0.1);
+    device.feedSamples(motion.turnTo(fromDegrees(40, 0, 90), 1));
+    device.rotation.emit(90);
+    holdStill(1);
+    expect(toDegrees(plugin.getReceived('pose').at(-1)!.q).pan).toBeCloseTo(40, 0);
+  });
+
   test('the mode follows the position tracker', async () => {
     const { store, session, plugin, device, holdStill } = await startPairedApp();
     const modes = [{ orientation: IDENTITY, position: [0, 0, 0] as [0, 0, 0] }, null].map(

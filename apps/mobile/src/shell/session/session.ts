@@ -95,7 +95,7 @@ export class Session {
         this.link = null;
         this.recorder.fail({ cause: 'linkLost' });
         this.camera.handleLinkLost();
-        this.timeline.cancelReview();
+        this.timeline.handleLinkLost();
         set(this.roundTripMsAtom, null);
         set(this.isStalledAtom, false);
         set(this.isReconnectingAtom, true);

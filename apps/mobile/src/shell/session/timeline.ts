@@ -3,6 +3,7 @@ import { type Atom, atom } from 'jotai';
 import type { Scene } from '@link/messages';
 import { clamp } from '@shared/math';
 
+import { ChangeTracker } from './changeTracker';
 import type { SessionContext } from './context';
 
 export interface FrameRange {
@@ -20,23 +21,33 @@ export class Timeline {
   readonly frameAtom = atom(0);
   readonly isPlayingAtom = atom(false);
 
+  private readonly scrubChanges: ChangeTracker;
   private review: Review | null = null;
 
   constructor(
     private readonly context: SessionContext,
     private readonly sceneAtom: Atom<Scene | null>,
-  ) {}
+  ) {
+    this.scrubChanges = new ChangeTracker(context);
+  }
 
   setPlaying(isPlaying: boolean): void {
     this.cancelReview();
+    // The frame at which the host pauses is reported once, so it must not be ignored.
+    this.scrubChanges.clearPendingChanges();
     this.context.getLink()?.sendCommand({ t: isPlaying ? 'play' : 'pause' });
   }
 
   scrubTo(requestedFrame: number): void {
+    const link = this.context.getLink();
+    if (!link) {
+      return;
+    }
     const frame = this.clampToScene(Math.round(requestedFrame));
     this.cancelReview();
     this.context.set(this.frameAtom, frame);
-    this.context.getLink()?.sendState({ t: 'scrub', frame });
+    link.sendState({ t: 'scrub', frame });
+    this.scrubChanges.trackChange();
   }
 
   stepFrame(direction: 1 | -1): void {
@@ -62,8 +73,16 @@ export class Timeline {
     this.review = null;
   }
 
+  handleLinkLost(): void {
+    this.cancelReview();
+    this.scrubChanges.clearPendingChanges();
+  }
+
   handleFrame(frame: number, isPlaying: boolean): void {
-    this.context.set(this.frameAtom, frame);
+    // The echo of an earlier scrub would move the playhead back, and a take would start there.
+    if (!this.scrubChanges.hasPendingChanges()) {
+      this.context.set(this.frameAtom, frame);
+    }
     this.context.set(this.isPlayingAtom, isPlaying);
     const { review } = this;
     if (!review || review.latestFrame === null) {

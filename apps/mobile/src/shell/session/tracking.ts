@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import type { TrackingMode } from '@link/messages';
 import type { Unsubscribe } from '@link/transport';
 import type { PoseStream } from '@motion/poseStream';
-import type { TrackerSample } from '@motion/types';
+import type { ScreenRotationDeg, TrackerSample } from '@motion/types';
 
 import type { SessionContext } from './context';
 
@@ -15,6 +15,7 @@ export class Tracking {
 
   private readonly subscriptions: Unsubscribe[] = [];
   private hasPosition = false;
+  private isRotationKnown = false;
   private isStopped = false;
 
   constructor(
@@ -35,7 +36,7 @@ export class Tracking {
       return;
     }
     this.subscriptions.push(
-      display.subscribeToRotation((rotationDeg) => this.poseStream.setScreenRotation(rotationDeg)),
+      display.subscribeToRotation((rotationDeg) => this.handleRotation(rotationDeg)),
       motionSensors.subscribe((sample) => this.poseStream.addImuSample(sample)),
     );
     const canTrackPosition = await this.requestPositionTracking().catch(() => false);
@@ -52,6 +53,15 @@ export class Tracking {
   private async requestPositionTracking(): Promise<boolean> {
     const { positionTracker, requestCameraPermission } = this.context.services;
     return (await positionTracker?.isAvailable()) ? requestCameraPermission() : false;
+  }
+
+  private handleRotation(rotationDeg: ScreenRotationDeg): void {
+    this.poseStream.setScreenRotation(rotationDeg);
+    // The first report can follow the first pose, and a flat phone's heading depends on it.
+    if (!this.isRotationKnown) {
+      this.isRotationKnown = true;
+      this.poseStream.resetOrigin();
+    }
   }
 
   private addTrackerSample(sample: TrackerSample | null): void {
