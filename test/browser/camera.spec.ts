@@ -104,3 +104,42 @@ test('scrubbing clamps to the range and reaches a single frame', async ({ app, l
   await expect.poll(() => plugin.getTimeline().frame).toBe(239);
   await app.expectText('239/240');
 });
+
+test('a camera list too short to scroll shows the cameras above the selected one', async ({
+  app,
+  page,
+  launchPaired,
+}) => {
+  await launchPaired({ plugin: { cameras: ['Wide', 'Medium', 'Close-up', 'Crane'] } });
+  await app.selectCamera('Crane');
+  await app.getButton('Camera: Crane').click();
+  await expect(page.getByRole('radio')).toHaveCount(4);
+});
+
+test('a long camera list opens at the selected camera', async ({ app, page, launchPaired }) => {
+  const cameras = Array.from({ length: 200 }, (_, index) => `Shot ${index + 1}`);
+  const lastOption = page.getByRole('radio', { name: 'Shot 200' });
+  await launchPaired({ plugin: { cameras } });
+  await app.getButton('Camera: Shot 1').click();
+  await page.getByRole('radiogroup').evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await lastOption.click();
+
+  await app.getButton('Camera: Shot 200').click();
+  await expect(lastOption).toBeInViewport();
+});
+
+test('a mostly vertical drag over a slider leaves its value alone', async ({
+  app,
+  page,
+  launchPaired,
+}) => {
+  await launchPaired();
+  await app.getButton('Lens').click();
+  const slider = app.getSlider('Smoothing');
+  await slider.hover();
+  const { x, y, width, height } = (await slider.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 30, y + height / 2 - 60, { steps: 30 });
+  await page.mouse.up();
+  await expect(slider).toHaveAttribute('aria-valuetext', '50%');
+});

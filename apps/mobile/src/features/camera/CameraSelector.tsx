@@ -59,6 +59,7 @@ export function CameraSelector(): ReactElement {
   const isDisabled = useAtomValue(session.isBusyAtom) || cameras.length === 0;
   const insets = useSafeAreaInsets();
   const buttonRef = useRef<View>(null);
+  const listRef = useRef<FlatList<SceneCamera>>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [menuOffset, setMenuOffset] = useState<ViewStyle>();
   const name = selectedCamera?.name ?? 'No camera';
@@ -72,6 +73,12 @@ export function CameraSelector(): ReactElement {
       }),
     );
     setIsOpen(true);
+  }
+
+  // Not initialScrollIndex: in a list too short to scroll, the rows before it are never rendered.
+  function scrollToSelection(): void {
+    const offset = Math.max(0, selectedIndex - OPTIONS_ABOVE_SELECTION) * OPTION_HEIGHT;
+    listRef.current?.scrollToOffset({ offset, animated: false });
   }
 
   function selectCamera(camera: SceneCamera): void {
@@ -107,12 +114,13 @@ export function CameraSelector(): ReactElement {
           onClose={() => setIsOpen(false)}
         >
           <FlatList
+            ref={listRef}
             role="radiogroup"
             aria-label="Cameras"
             data={cameras}
             style={styles.menu}
             windowSize={5}
-            initialScrollIndex={Math.max(0, selectedIndex - OPTIONS_ABOVE_SELECTION)}
+            onLayout={scrollToSelection}
             getItemLayout={(_, index) => ({
               index,
               length: OPTION_HEIGHT,

@@ -9,6 +9,8 @@ import { useLatest } from '@shared/useLatest';
 import type { SliderScale } from './sliderScale';
 
 const THUMB_SIZE = 20;
+/** A drag that first covers this distance vertically is left to the enclosing scroll view. */
+const DRAG_THRESHOLD = 6;
 const KEY_DIRECTIONS: Record<string, 1 | -1> = {
   ArrowRight: 1,
   ArrowUp: 1,
@@ -63,7 +65,8 @@ export function Slider({
     }
     const drag = Gesture.Pan()
       .runOnJS(true)
-      .activeOffsetX([-3, 3])
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onStart(() => {
         dragStartFraction.current = latest.current.fraction;
         thumbScale.set(withTiming(1.3));
@@ -72,7 +75,7 @@ export function Slider({
       .onFinalize(() => thumbScale.set(withTiming(1)));
     const tap = Gesture.Tap()
       .runOnJS(true)
-      .maxDistance(8)
+      .maxDistance(DRAG_THRESHOLD)
       .onStart(({ x }) => moveTo((x - THUMB_SIZE / 2) / trackWidth));
     return Gesture.Race(drag, tap);
   }, [latest, thumbScale, trackWidth]);
@@ -80,7 +83,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps role="slider" to no trait, so VoiceOver could not adjust the value.
+      accessibilityRole="adjustable"
       tabIndex={disabled ? -1 : 0}
       aria-label={label}
       aria-disabled={disabled}
