@@ -9,6 +9,8 @@ export function Capsule({ style, ...viewProps }: ViewProps): ReactElement {
   if (isLiquidGlassAvailable() && isGlassEffectAPIAvailable()) {
     return (
       <GlassView
+        // Only View translates aria-* props for the native side.
+        accessibilityLabel={viewProps['aria-label']}
         colorScheme="dark"
         tintColor={darkTheme.colors.glassTint}
         style={[styles.shape, style]}

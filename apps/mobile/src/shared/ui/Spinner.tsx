@@ -4,5 +4,5 @@ import { ActivityIndicator } from 'react-native';
 import { useTheme } from '@shared/theme';
 
 export function Spinner({ label }: { label: string }): ReactElement {
-  return <ActivityIndicator aria-label={label} color={useTheme().colors.accent} />;
+  return <ActivityIndicator accessibilityLabel={label} color={useTheme().colors.accent} />;
 }
