@@ -69,6 +69,10 @@ export function ConnectScreen(): ReactElement {
       openPairing(entry.name, address);
     } else {
       void connect({ address, pluginKey });
+      if (!entry.isOnline) {
+        // Its address may have changed, and without broadcast only a new subnet sweep finds it.
+        discovery.retry();
+      }
     }
   }
 

@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Dimensions, Keyboard, type TextInput } from 'react-native';
 
 import { Sheet } from '@shared/ui/Sheet';
 import { StatusText } from '@shared/ui/StatusText';
@@ -13,6 +13,14 @@ import { ConnectFailureBanner } from './ConnectFailureBanner';
 import { CODE_LENGTH, extractDigits, parseAddress } from './inputParsing';
 import { useConnect } from './useConnect';
 
+/** In landscape the keyboard covers everything under the code field. */
+function dismissKeyboardInLandscape(): void {
+  const { width, height } = Dimensions.get('window');
+  if (Keyboard.isVisible() && width > height) {
+    Keyboard.dismiss();
+  }
+}
+
 /** Holds no socket while it waits: each code opens its own, so the sheet never goes stale. */
 export function PairingSheet(): ReactElement {
   const { name, ip, port } = useLocalSearchParams();
@@ -21,6 +29,12 @@ export function PairingSheet(): ReactElement {
   const codeInputRef = useRef<TextInput>(null);
   const [code, setCode] = useState('');
   const [hasTooManyDigits, setHasTooManyDigits] = useState(false);
+
+  useEffect(() => {
+    if (failedAttempt || hasTooManyDigits) {
+      dismissKeyboardInLandscape();
+    }
+  }, [failedAttempt, hasTooManyDigits]);
 
   if ('errors' in address) {
     return <Redirect href={PATHS.manualConnection} />;

@@ -3,13 +3,15 @@ import path from 'node:path';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Dimensions, Keyboard } from 'react-native';
 
 import type { Services } from '@shell/services';
+import { DOCUMENT_KEY } from '@shell/storage/keys';
 
+import { buildComputer, buildDocument } from '../../../../../test/support/documents';
 import { FakeClock, flushPromises } from '../../../../../test/support/fakeClock';
-import { FakeDevice } from '../../../../../test/support/fakeDevice';
-import { FakePlugin } from '../../../../../test/support/fakePlugin';
+import { FakeDevice, MemoryStore } from '../../../../../test/support/fakeDevice';
+import { buildHello, FakePlugin } from '../../../../../test/support/fakePlugin';
 import { fromDegrees, MotionScript } from '../../../../../test/support/motionScript';
 import { ServicesProvider } from './ServicesProvider';
 
@@ -25,7 +27,8 @@ const ROUTES_DIRECTORY = path.join(__dirname, '../../app');
 async function renderApp(initialUrl: string, overrides: Partial<Services> = {}) {
   const device = new FakeDevice();
   const plugin = new FakePlugin();
-  const services = device.createServices(new FakeClock(), plugin.openSocket, overrides);
+  const clock = new FakeClock();
+  const services = device.createServices(clock, plugin.openSocket, overrides);
   const onCommit = jest.fn();
   const wrapper = ({ children }: { children: ReactNode }) => (
     <Profiler id="app" onRender={onCommit}>
@@ -34,13 +37,17 @@ async function renderApp(initialUrl: string, overrides: Partial<Services> = {}) 
   );
   renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper });
   await act(flushPromises);
-  return { device, plugin, onCommit };
+  return { device, plugin, clock, onCommit };
+}
+
+async function submitPairingCode() {
+  await act(async () => router.navigate('/pair?ip=127.0.0.1&port=47800'));
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Pairing code'), '0427'));
 }
 
 async function renderPairedApp() {
   const app = await renderApp('/');
-  await act(async () => router.navigate('/pair?ip=127.0.0.1&port=47800'));
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Pairing code'), '0427'));
+  await submitPairingCode();
   const motion = new MotionScript();
   const turnPhone = (panDeg: number, durationSec: number) =>
     act(async () => app.device.feedSamples(motion.turnTo(fromDegrees(panDeg), durationSec)));
@@ -63,6 +70,53 @@ test('a screen reader records a take, which ends in the toast', async () => {
   await activateByScreenReader('Stop recording');
   expect(screen.getByText('Take saved · 2.0 s')).toBeOnTheScreen();
 }, 240_000);
+
+test('a slider has the role that lets VoiceOver adjust it', async () => {
+  await renderPairedApp();
+  const { role, accessibilityRole } = screen.getByLabelText('Frame').props;
+  expect(role ?? accessibilityRole).toBe('adjustable');
+});
+
+test.each([
+  ['hides the keyboard in landscape', { width: 844, height: 390 }, 1],
+  ['keeps the keyboard in portrait', { width: 390, height: 844 }, 0],
+])('a wrong pairing code %s', async (_name, size, expectedDismissCount) => {
+  const { plugin } = await renderApp('/');
+  plugin.unansweredTypes = ['pair'];
+  await submitPairingCode();
+  const window = { ...Dimensions.get('window'), ...size };
+  const spies = [
+    jest.spyOn(Dimensions, 'get').mockReturnValue(window),
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true),
+    jest.spyOn(Keyboard, 'dismiss'),
+  ];
+  await act(async () => plugin.send({ t: 'denied', reason: 'code', left: 4 }));
+  expect(Keyboard.dismiss).toHaveBeenCalledTimes(expectedDismissCount);
+  spies.forEach((spy) => spy.mockRestore());
+});
+
+test('without broadcast, tapping an offline computer finds it at its new address', async () => {
+  const document = buildDocument({ computers: [buildComputer(0)] });
+  let pluginIp: string | null = null;
+  const { plugin, clock } = await renderApp('/', {
+    storage: new MemoryStore(new Map([[DOCUMENT_KEY, JSON.stringify(document)]])),
+    network: { subscribe: () => jest.fn(), getIpAddress: async () => '192.168.1.2' },
+    openDatagramSocket: async (onDatagram) => ({
+      async send(_text, { ip }) {
+        if (ip === pluginIp) {
+          onDatagram(JSON.stringify(buildHello()), ip);
+        }
+      },
+      close: jest.fn(),
+    }),
+  });
+  plugin.isSilent = true;
+  await act(() => clock.advance(10_000));
+  pluginIp = '192.168.1.9';
+  fireEvent.press(screen.getByText('Paired · Offline'));
+  await act(() => clock.advance(10_000));
+  expect(screen.getByText('Paired')).toBeOnTheScreen();
+});
 
 test('poses cause no render', async () => {
   const { turnPhone, plugin, onCommit } = await renderPairedApp();
