@@ -101,8 +101,8 @@ export class FakePlugin {
     }
   }
 
-  private openSession(verdict: object) {
-    this.send(verdict);
+  private openSession(authResponse: object) {
+    this.send(authResponse);
     this.send(this.scene);
     this.send({ t: 'frame', frame: this.scene.start, playing: false });
   }

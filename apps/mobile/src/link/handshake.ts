@@ -74,7 +74,7 @@ export class Handshake {
       this.hello = message;
       void this.answerHello(message);
     } else if (this.hello && this.credential) {
-      this.handleVerdict(message, this.hello, this.credential);
+      this.handleAuthResponse(message, this.hello, this.credential);
     }
   }
 
@@ -99,7 +99,7 @@ export class Handshake {
     }
   }
 
-  private handleVerdict(message: PluginMessage, hello: Hello, credential: Credential): void {
+  private handleAuthResponse(message: PluginMessage, hello: Hello, credential: Credential): void {
     if (message.t === 'paired' && 'code' in credential) {
       this.succeed(hello, message.token);
     } else if (message.t === 'welcome' && 'token' in credential) {

@@ -16,7 +16,7 @@ import type { Quat, TrackerSample, Vec3 } from './types';
 const MAX_STEP_M = 0.3;
 /** AR frames lag the gyroscope, so the heading offset is averaged over this many. */
 const ALIGNMENT_WINDOW_SAMPLES = 120;
-/** The slowest AR frame interval. Spreading each step over it hides the staircase at 60 Hz. */
+/** The slowest AR frame interval. Interpolating over it keeps 60 Hz positions continuous. */
 const INTERPOLATION_SEC = 1 / 30;
 
 /**

@@ -31,14 +31,14 @@ function ReconnectingNotice(): ReactElement {
   );
 }
 
-/** The most important thing that stands between the user and a take, if any. */
+/** The highest-priority condition that blocks recording, if any. */
 function BlockingNotice(): ReactElement | null {
   const { isReconnectingAtom, tracking, camera, entitlement } = useSession();
   const isReconnecting = useAtomValue(isReconnectingAtom);
   const trackingStatus = useAtomValue(tracking.statusAtom);
   const hasNoCameras = useAtomValue(camera.hasNoCamerasAtom);
   const problem = useAtomValue(camera.selectedCameraAtom)?.problem ?? null;
-  const canAffordTake = useAtomValue(entitlement.canAffordTakeAtom);
+  const hasSufficientCredit = useAtomValue(entitlement.hasSufficientCreditAtom);
 
   if (isReconnecting) {
     return <ReconnectingNotice />;
@@ -64,7 +64,7 @@ function BlockingNotice(): ReactElement | null {
   if (problem !== null) {
     return <Banner icon="warning" title="Can't drive this camera" detail={problem} />;
   }
-  return canAffordTake ? null : <OutOfCreditNotice />;
+  return hasSufficientCredit ? null : <OutOfCreditNotice />;
 }
 
 export function Notices(): ReactElement {

@@ -23,10 +23,10 @@ export function RecordButton(): ReactElement {
   const session = useSession();
   const isRecording = useAtomValue(session.recorder.phaseAtom) === 'recording';
   const isReady = useAtomValue(session.isReadyToRecordAtom);
-  const canAffordTake = useAtomValue(session.entitlement.canAffordTakeAtom);
+  const hasSufficientCredit = useAtomValue(session.entitlement.hasSufficientCreditAtom);
   const needsSeatChoice = useAtomValue(session.entitlement.needsSeatChoiceAtom);
   const setIsCreditNoticeDismissed = useSetAtom(isCreditNoticeDismissedAtom);
-  const isEnabled = isRecording || (isReady && (canAffordTake || needsSeatChoice));
+  const isEnabled = isRecording || (isReady && (hasSufficientCredit || needsSeatChoice));
 
   function releaseButton(): void {
     session.stopTake();

@@ -21,7 +21,7 @@ const PORTRAIT_DRAWER_HEIGHT_RATIO = 0.36;
 const MIN_SINGLE_ROW_WIDTH = 660;
 const MIN_DRAWER_AND_TIMELINE_WIDTH = 800;
 
-/** The record button keeps its place in the tree in both layouts, so a turn cannot end a take. */
+/** The record button stays mounted in both layouts, so a screen rotation cannot end a take. */
 export function Viewfinder(): ReactElement {
   const session = useSession();
   const { camera } = session;

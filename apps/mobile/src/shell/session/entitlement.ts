@@ -10,7 +10,7 @@ import { documentAtom, walletAtom } from '@shell/state/document';
 export class Entitlement {
   readonly seatStatusAtom = atom((get) => getSeatStatus(get(documentAtom), this.fingerprint));
   readonly isUnlimitedAtom = atom((get) => isRecordingUnlimited(get(this.seatStatusAtom)));
-  readonly canAffordTakeAtom = atom(
+  readonly hasSufficientCreditAtom = atom(
     (get) => get(this.isUnlimitedAtom) || get(walletAtom).secondsRemaining >= MIN_START_CREDIT_SEC,
   );
   /** Set when a Pro user with no free seat chooses credits, for the rest of the session. */

@@ -146,7 +146,7 @@ export class Recorder {
     this.finish({ status: 'failed', failure });
   }
 
-  handleVerdict(message: Extract<PluginMessage, { t: 'take.done' | 'take.failed' }>): void {
+  handleTakeResponse(message: Extract<PluginMessage, { t: 'take.done' | 'take.failed' }>): void {
     const { take } = this;
     if (take?.id !== message.take) {
       return;

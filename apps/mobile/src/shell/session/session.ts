@@ -133,7 +133,7 @@ export class Session {
     const camera = get(this.camera.selectedCameraAtom);
     const canStart =
       get(this.isReadyToRecordAtom) &&
-      get(this.entitlement.canAffordTakeAtom) &&
+      get(this.entitlement.hasSufficientCreditAtom) &&
       !get(this.entitlement.needsSeatChoiceAtom);
     if (!this.link || !scene || !camera || !canStart) {
       return;
@@ -199,7 +199,7 @@ export class Session {
         return this.timeline.handleFrame(message.frame, message.playing);
       case 'take.done':
       case 'take.failed':
-        return this.recorder.handleVerdict(message);
+        return this.recorder.handleTakeResponse(message);
       case 'released':
         if (this.recorder.isRecording()) {
           this.recorder.fail({ cause: 'refused', reason: message.reason });

@@ -5,7 +5,7 @@ import { DOCUMENT_KEY } from '@shell/storage/keys';
 
 import { runtimeAtom } from './store';
 
-/** Sliders and text fields change the document on every event; it is stored once they rest. */
+/** Debounces the writes of sliders and text fields, which change the document on every event. */
 export const EDIT_WRITE_DELAY_MS = 300;
 
 export type LoadFailure = 'readError' | 'invalid' | 'newerVersion';
