@@ -5,38 +5,13 @@ import { Z_UP_TO_Y_UP } from '@motion/poseStream';
 import { invert, multiply, rotateVector } from '@motion/quaternion';
 import type { Quat } from '@motion/types';
 
-import { launchBlender, type RunningBlender } from '../../scripts/blender/launch';
+import type { RunningBlender } from '../../scripts/blender/launch';
 import { readRecording } from '../../scripts/replay/recording';
 import { resampleEstimates } from '../bench/fusion/scoring';
 import { computeRms } from '../bench/statistics';
 import type { AppDriver } from '../browser/support/appDriver';
-import { expect, test as base } from '../browser/support/fixtures';
 import { fromDegrees, getAngleDeg } from '../support/motionScript';
-
-const test = base.extend<{ blender: RunningBlender; sentKeys: Quat[] }>({
-  sentKeys: async ({ page }, provide) => {
-    const keys: Quat[] = [];
-    page.on('websocket', (socket) =>
-      socket.on('framesent', ({ payload }) => {
-        const message = JSON.parse(String(payload));
-        keys.push(...(message.keys ?? []).map((key: number[]) => key.slice(0, 4)));
-      }),
-    );
-    await provide(keys);
-  },
-  // Paired with the app, with smoothing at 0.
-  blender: async ({ app, servers }, provide) => {
-    const blender = servers.track(await launchBlender());
-    await blender.evaluatePython('from desktop.tests import readback');
-    const relay = await servers.startRelay({ discoveryPort: blender.discoveryPort! });
-    await app.open({ relayPort: relay.port, sensors: 'scripted' });
-    await app.getComputerRow('Blender · ').click();
-    await app.enterCode(blender.code);
-    await app.expectConnected();
-    await app.setSmoothing(0);
-    await provide(blender);
-  },
-});
+import { expect, test } from './fixtures';
 
 /** Turns Live off first, so that the keys alone move the camera. */
 async function readCameraMotion(app: AppDriver, blender: RunningBlender) {

@@ -21,3 +21,16 @@ def read_camera_rotation():
     camera = bpy.context.scene.camera.evaluated_get(bpy.context.evaluated_depsgraph_get())
     w, x, y, z = camera.matrix_world.to_quaternion()
     return [x, y, z, w]
+
+
+def read_keyed_values(datablock, path, frames, index=0):
+    """Return the F-curve's values on `frames`, or None if the channel has no keys."""
+    curves = {curve.array_index: curve for curve in list_playing_curves(datablock, [path])}
+    return [curves[index].evaluate(frame) for frame in frames] if index in curves else None
+
+
+def record_frame_changes():
+    """Return a list that receives the frame number after each frame change."""
+    frames = []
+    bpy.app.handlers.frame_change_post.append(lambda scene, *_: frames.append(scene.frame_current))
+    return frames

@@ -4,6 +4,7 @@ import bpy
 
 from desktop.tests.blender_case import (
     AddonTestCase,
+    compute_expected_matrix,
     create_handheld_keys,
     evaluate_matrices,
     insert_keys,
@@ -86,6 +87,17 @@ class ExistingKeysTest(AddonTestCase):
         self.record_take(create_pan_keys(len(TAKE_FRAMES)), TAKE_FRAMES.start)
         self.assertEqual(read_keyframes(self.camera, "location"), dolly)
         self.assertEqual(read_keyframes(self.camera.data, "lens"), zoom)
+        self.assert_motion(self.camera, expected)
+
+    def test_rotation_only_take_pans_along_a_keyed_dolly(self):
+        insert_keys(self.camera, "location", {1: (0, -9, 1), 100: (3, -2, 2)})
+        keys = create_pan_keys(len(TAKE_FRAMES))
+        dolly = evaluate_matrices(self.camera, TAKE_FRAMES)
+        expected = {}
+        for frame, key in zip(TAKE_FRAMES, keys):
+            expected[frame] = compute_expected_matrix(dolly[TAKE_FRAMES.start], key)
+            expected[frame].translation = dolly[frame].translation
+        self.record_take(keys, TAKE_FRAMES.start)
         self.assert_motion(self.camera, expected)
 
     def test_unkeyed_components_keep_their_values_outside_the_take(self):
