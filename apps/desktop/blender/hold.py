@@ -11,6 +11,7 @@ from ..core.host import LensChannel, LensValues
 from ..core.lens import is_same_value
 from .actions import list_playing_curves
 from .camera_rig import CameraRig
+from .cameras import get_datablock_id
 from .overrides import apply_overrides, evaluate_originals, read_property, restore_originals
 from .units import LENS_PATHS, convert_lens_to_scene, read_lens
 
@@ -25,6 +26,8 @@ class Hold:
         self._rotation_mode: str | None = None
         self._frame: float = bpy.context.scene.frame_current_final
         self._applied_state: list[Any] = []
+        self._applied_basis: Any = None
+        self._parenting: tuple[Any, ...] | None = None
 
     def adopt_lens(self, camera: Any, lens: LensValues) -> None:
         """Override the keys with those values of `lens` that no frame change has reset yet."""
@@ -49,14 +52,19 @@ class Hold:
             apply_overrides(camera.data, {LENS_PATHS[channel]: scene_value})
         self._paths = list(channels)
         self._applied_state = self._read_state(camera)
+        self._applied_basis = camera.matrix_basis.copy()
 
     def update_originals(self, camera: Any) -> None:
-        """Follow frame and rotation mode changes in the values that a release restores."""
+        """Apply frame, parent and rotation mode changes to the values that a release restores."""
         frame = bpy.context.scene.frame_current_final
+        parenting = _read_parenting(camera)
         if frame != self._frame:
             self._frame = frame
             evaluate_originals(camera, self._paths, frame)
             evaluate_originals(camera.data, [LENS_PATHS[channel] for channel in self.lens], frame)
+        elif self._parenting not in (None, parenting):
+            self._convert_to_new_parent(camera)
+        self._parenting = parenting
         mode = camera.rotation_mode
         if self._rotation_mode not in (None, mode):
             # Blender converted the live rotation. Have it convert the artist's instead.
@@ -68,12 +76,26 @@ class Hold:
     def overrides_keys(self, camera: Any) -> bool:
         return bool(list_playing_curves(camera, self._paths))
 
+    def _convert_to_new_parent(self, camera: Any) -> None:
+        """Keep Transform converted the live pose. Apply the same conversion to the artist's."""
+        if self._applied_basis is not None and camera.matrix_basis != self._applied_basis:
+            conversion = camera.matrix_basis @ self._applied_basis.inverted_safe()
+            camera.matrix_basis = self._applied_basis
+            restore_originals(camera)
+            camera.matrix_basis = conversion @ camera.matrix_basis
+
     def _read_state(self, camera: Any) -> list[Any]:
         return [
             self.pose,
             dict(self.lens),
             bpy.context.scene.frame_current_final,
             camera.rotation_mode,
+            _read_parenting(camera),
             *(read_property(camera, path) for path in self._paths),
             *(read_property(camera.data, LENS_PATHS[channel]) for channel in self.lens),
         ]
+
+
+def _read_parenting(camera: Any) -> tuple[Any, ...]:
+    parent_id = camera.parent and get_datablock_id(camera.parent)
+    return (parent_id, camera.parent_bone, camera.matrix_parent_inverse.copy())

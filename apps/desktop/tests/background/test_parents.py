@@ -94,6 +94,26 @@ class ParentTest(AddonTestCase):
         self.phone.request("scrub", frame=20)
         self.assert_same_pose(self.get_camera_matrix(), expected)
 
+    def test_clearing_the_parent_while_live_keeps_the_artists_framing(self):
+        key = create_handheld_keys()[-1]
+        for position in ((0, 0, 0), key[4:7]):
+            with self.subTest(position=position):
+                self.add_animated_parent(self.camera).animation_data_clear()
+                framing = self.get_camera_matrix()
+                self.phone.send_pose(key[:4], position)
+                self.camera.select_set(True)
+                bpy.ops.object.parent_clear(type="CLEAR_KEEP_TRANSFORM")
+                self.phone.request("release")
+                self.assertIsNone(self.camera.parent)
+                self.assert_same_pose(self.get_camera_matrix(), framing)
+
+    def test_setting_a_parent_while_live_keeps_the_artists_channels(self):
+        expected = self.camera.matrix_basis.copy()
+        self.phone.send_pose(create_handheld_keys()[-1][:4])
+        self.add_animated_parent(self.camera)
+        self.phone.request("release")
+        self.assertEqual(self.camera.matrix_basis, expected)
+
     def test_keyed_camera_and_parent_disabled_in_viewports(self):
         parent = self.add_animated_parent(self.camera)
         insert_keys(self.camera, "location", {1: (0, 0, 0), 30: (4, 0, 1)})
