@@ -11,7 +11,7 @@ const INITIAL_HEADING_DEG = 46.692;
 
 async function expectKeyedPans(blender: RunningBlender, degreesByFrame: Record<number, number>) {
   const angles = await blender.evaluatePython<number[]>(
-    `readback.read_keyed_values(${CAMERA}, "rotation_euler", [${Object.keys(degreesByFrame)}], 2)`,
+    `readback.read_keyed_values(${CAMERA}, "rotation_euler", [${Object.keys(degreesByFrame).join()}], 2)`,
   );
   expect(angles.map((angle) => angle / toRadians(1) - INITIAL_HEADING_DEG)).toEqual(
     Object.values(degreesByFrame).map((degrees) => expect.closeTo(degrees, 0)),

@@ -43,7 +43,7 @@ def find_protected_sides(
 
 
 def _ends_with_take(curve: Any, end_index: int) -> bool:
-    """Past an earlier take the camera only rests, and should now rest where the new one ends."""
+    """Constant extrapolation from an earlier take is not animation that needs preserving."""
     end_key = curve.keyframe_points[end_index]
     return curve.extrapolation == "CONSTANT" and end_key.type == TAKE_KEY_TYPE
 

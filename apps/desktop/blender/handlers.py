@@ -44,7 +44,7 @@ def _repair_loaded_data(*_arguments: Any) -> None:
 def _reapply_during_playback(_scene: Any, depsgraph: Any) -> None:
     # An exporter steps through frames too, and must get the keys instead of the live pose.
     if plugin.server and depsgraph.mode == "VIEWPORT" and timeline.is_playing():
-        with suppress(RefusalError):  # The next poll meets the same error and reports it.
+        with suppress(RefusalError):  # The next poll raises the same error and reports it.
             plugin.host.reapply_overrides()
 
 

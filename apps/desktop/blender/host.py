@@ -150,7 +150,7 @@ class BlenderHost:
             return None
 
     def reapply_overrides(self) -> None:
-        """Put back what a frame change or a save has reset. May raise RefusalError."""
+        """Reapply the overrides that a frame change or a save has reset. May raise RefusalError."""
         if self._take_start:
             timeline.extend_playback_range()
         if self._hold:

@@ -1,4 +1,4 @@
-"""Finds which lens values the user changed, among those that the phone merely repeats."""
+"""Finds which lens values the user changed, among those that the phone only echoes."""
 
 from __future__ import annotations
 

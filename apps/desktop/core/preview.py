@@ -13,13 +13,13 @@ _MAX_JPEG_BYTES = 2 * 1024 * 1024
 _MIN_INTERVAL_S = 1 / 24
 _UNAVAILABLE_INTERVAL_S = 0.5
 _MAX_TIME_SHARE = 1 / 3
-# A draw this long is felt as a freeze, so a run of them gets a much smaller share.
+# A draw this long blocks the host's UI, so consecutive ones get a much smaller time share.
 _STALL_DURATION_S = 1.0
 _STALLED_TIME_SHARE = 1 / 10
 # Growing multiplies the pixel count by up to 2.25, so these two cannot cause oscillation.
 _GROW_BELOW_S = 0.012
 _SHRINK_ABOVE_S = 0.04
-# Below the initial size the picture is too coarse to frame with, so the rate drops first.
+# Below the initial size the resolution is too low for framing, so the rate drops first.
 _SHRINK_BELOW_INITIAL_ABOVE_S = 0.2
 
 

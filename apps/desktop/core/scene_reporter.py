@@ -55,8 +55,8 @@ class SceneReporter:
         selected = self.find_selected_camera()
         cameras = list(self.scene.cameras[:MAX_CAMERA_COUNT])
         if selected:
-            # The phone repeats reported lens values, and a late copy of a playing zoom could not
-            # be told from the user's own. So they are reported only while the scene is at rest.
+            # The phone echoes reported lens values, and a late echo of an animated zoom would
+            # be indistinguishable from user input. So they are not updated during playback.
             is_running = self.is_take_running or self._host.get_playhead().is_playing
             if not self.lens.values or not is_running:
                 self.lens.merge_host_values(selected)

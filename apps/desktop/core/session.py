@@ -1,4 +1,4 @@
-"""One authenticated phone's socket: obeys its messages and keeps it informed."""
+"""One authenticated phone's socket: handles its messages and sends state changes."""
 
 from __future__ import annotations
 
@@ -78,7 +78,7 @@ class Session:
         return self._connection.is_closed
 
     def poll(self) -> None:
-        # Reading comes first, so that a stall in the host is not taken for a silent phone.
+        # Reading comes first, so that a stall in the host does not trigger the idle timeout.
         messages = self._connection.receive_messages()
         if messages:
             self._last_message_time = self._clock()

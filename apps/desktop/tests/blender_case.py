@@ -128,7 +128,7 @@ class AddonTestCase(SceneTestCase):
 
     def pair_phone(self):
         self.phone = self.create_phone(plugin.server.port, self.poll_plugin)
-        self.token = self.phone.pair(plugin.server.authenticator.code)["token"]
+        self.token = self.phone.send_pair(plugin.server.authenticator.code)["token"]
 
     def poll_plugin(self):
         plugin.poll()
@@ -141,7 +141,7 @@ class AddonTestCase(SceneTestCase):
         self.select_camera()
         reply = self.phone.record_take(keys, start)
         self.assertEqual(reply["t"], "take.done", reply)
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         return reply["name"]
 
     def assert_records_exactly(self, keys, start=1):

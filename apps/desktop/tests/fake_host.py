@@ -17,7 +17,7 @@ class AdjustableClock:
     def __call__(self):
         return self._source() + self._offset
 
-    def advance(self, seconds):
+    def advance_time(self, seconds):
         self._offset += seconds
 
 
@@ -144,7 +144,7 @@ class FakeHost:
     def write_take(self, take, report_progress):
         camera = self._get_camera(take.camera_id)
         for _ in take.orientations:
-            self._clock.advance(self.key_write_duration_s)
+            self._clock.advance_time(self.key_write_duration_s)
             report_progress()
         camera.orientation_keys.update(enumerate(take.orientations, take.start_frame))
         camera.position_keys.update(enumerate(take.positions or (), take.start_frame))

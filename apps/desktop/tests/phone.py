@@ -49,7 +49,7 @@ class Phone:
             parse_uri(f"ws://127.0.0.1:{port}"), origin=origin, max_size=None
         )
         self.protocol.send_request(self.protocol.connect())
-        self.flush_frames()
+        self.write_frames()
         self.wait_until(lambda: self.messages or self.is_closed)
         self.hello = self.messages.pop() if self.messages else None
 
@@ -57,12 +57,12 @@ class Phone:
         self.is_closed = True
         self._socket.close()
 
-    def flush_frames(self):
+    def write_frames(self):
         self._socket.sendall(b"".join(self.protocol.data_to_send()))
 
-    def send(self, message_type, **fields):
+    def send_message(self, message_type, **fields):
         self.protocol.send_text(json.dumps({"t": message_type, **fields}).encode())
-        self.flush_frames()
+        self.write_frames()
 
     def wait_until(self, get_result):
         deadline = time.monotonic() + TIMEOUT_S
@@ -76,31 +76,31 @@ class Phone:
     def list_messages(self, *message_types):
         return [message for message in self.messages if message["t"] in message_types]
 
-    def receive(self, *message_types):
+    def receive_message(self, *message_types):
         self.wait_until(lambda: self.list_messages(*message_types) or self.is_closed)
         for message in self.list_messages(*message_types):
             self.messages.remove(message)
             return message
         raise ConnectionError(f"socket closed while waiting for {message_types}")
 
-    def synchronize(self):
+    def flush_messages(self):
         """Return once the plugin has handled everything sent so far."""
         # The second ping is answered in a later poll than the one that applied the last pose.
         for _ in range(2):
-            self.send("ping", n=next(self._ping_numbers))
-            self.receive("pong")
+            self.send_message("ping", n=next(self._ping_numbers))
+            self.receive_message("pong")
 
     def ping_until(self, get_result):
         """Wait without the plugin's idle timeout closing the socket."""
-        return self.wait_until(lambda: self.synchronize() or get_result())
+        return self.wait_until(lambda: self.flush_messages() or get_result())
 
-    def pair(self, code):
-        self.send("pair", code=code, phone=self.id, name="Test phone")
+    def send_pair(self, code):
+        self.send_message("pair", code=code, phone=self.id, name="Test phone")
         return self._finish_authentication()
 
-    def authenticate(self, token):
+    def send_auth(self, token):
         proof = self.compute_proof(token, "phone")
-        self.send("auth", phone=self.id, nonce="phone-nonce", proof=proof)
+        self.send_message("auth", phone=self.id, nonce="phone-nonce", proof=proof)
         return self._finish_authentication()
 
     def compute_proof(self, token, role):
@@ -115,33 +115,39 @@ class Phone:
         cameras = self.wait_until(
             lambda: [camera for camera in self.scene["cameras"] if camera["name"] == name]
         )
-        self.request("select", camera=cameras[0]["id"])
+        self.send_and_flush("select", camera=cameras[0]["id"])
 
-    def request(self, message_type, **fields):
-        self.send(message_type, **fields)
-        self.synchronize()
+    def send_and_flush(self, message_type, **fields):
+        self.send_message(message_type, **fields)
+        self.flush_messages()
 
     def send_pose(self, orientation=IDENTITY, position=ORIGIN, focal_mm=50):
-        self.request("pose", ts=0, q=orientation, p=position, mode="rot", focal=focal_mm, rec=False)
+        self.send_and_flush(
+            "pose", ts=0, q=orientation, p=position, mode="rot", focal=focal_mm, rec=False
+        )
 
     def change_lens(self, **changes):
         camera = self.get_selected_camera()
         lens = {name: camera[name] for name in ("focalMm", "dofOn", "aperture", "focusM")}
-        self.request("lens", **{**lens, **changes})
+        self.send_and_flush("lens", **{**lens, **changes})
 
     def begin_take(self, start=1):
         self.take_id = str(uuid.uuid4())
         camera, fps = self.scene["selected"], self.scene["fps"]
-        self.request("take.begin", take=self.take_id, camera=camera, start=start, fps=round(fps, 6))
+        self.send_and_flush(
+            "take.begin", take=self.take_id, camera=camera, start=start, fps=round(fps, 6)
+        )
 
     def send_keys(self, keys, first_index=0):
         for offset in range(0, len(keys), KEYS_PER_MESSAGE):
             batch = keys[offset : offset + KEYS_PER_MESSAGE]
-            self.request("take.keys", take=self.take_id, index=first_index + offset, keys=batch)
+            self.send_and_flush(
+                "take.keys", take=self.take_id, index=first_index + offset, keys=batch
+            )
 
     def end_take(self, frame_count):
-        self.send("take.end", take=self.take_id, frames=frame_count)
-        return self.receive("take.done", "take.failed")
+        self.send_message("take.end", take=self.take_id, frames=frame_count)
+        return self.receive_message("take.done", "take.failed")
 
     def record_take(self, keys, start=1):
         self.begin_take(start)
@@ -149,9 +155,9 @@ class Phone:
         return self.end_take(len(keys))
 
     def _finish_authentication(self):
-        reply = self.receive("paired", "welcome", "denied")
+        reply = self.receive_message("paired", "welcome", "denied")
         if reply["t"] != "denied":
-            self.synchronize()
+            self.flush_messages()
         return reply
 
     def _read_socket(self):

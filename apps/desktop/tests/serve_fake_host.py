@@ -50,7 +50,7 @@ def run_command(request, server, host, clock):
         server.authenticator.renew_code()
         return {"code": server.authenticator.code}
     if command == "advanceClock":
-        clock.advance(request["seconds"])
+        clock.advance_time(request["seconds"])
     elif command == "setCameras":
         replace_cameras(host, request["cameras"])
     elif command == "setFrameRate":

@@ -110,7 +110,7 @@ class ExistingKeysTest(AddonTestCase):
         self.record_take(create_handheld_keys(100, speed=0.3))
         self.assert_only_the_take_changes()
 
-    def test_camera_rests_at_the_end_of_a_take_that_follows_another(self):
+    def test_last_pose_is_extrapolated_after_a_take_that_follows_another(self):
         self.record_take(create_handheld_keys(24))
         self.record_take(create_handheld_keys(24), start=25)
         self.assert_same_pose(*evaluate_matrices(self.camera, (48, 60)).values())

@@ -33,7 +33,7 @@ class HoldTest(AddonTestCase):
         duplicate = self.camera.copy()
         self.scene.collection.objects.link(duplicate)
         duplicate.location = (1, 2, 3)
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assertEqual(tuple(duplicate.location), (1, 2, 3))
         self.assert_camera_restored()
 
@@ -56,9 +56,9 @@ class HoldTest(AddonTestCase):
 
     def test_hold_continues_after_saving(self):
         bpy.ops.wm.save_as_mainfile(filepath=str(self.create_directory() / "held.blend"))
-        self.phone.synchronize()
+        self.phone.flush_messages()
         self.assert_same_pose(self.get_camera_matrix(), self.live_matrix)
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assert_camera_restored()
 
     def test_autosave_made_during_a_hold_is_repaired_when_opened(self):
@@ -72,13 +72,13 @@ class HoldTest(AddonTestCase):
     def test_rotation_mode_change_keeps_the_artists_orientation(self):
         self.camera.rotation_mode = "QUATERNION"
         self.phone.send_pose(create_pan(50))
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assert_same_pose(self.get_camera_matrix(), self.framing)
         self.assertEqual(self.camera.rotation_mode, "QUATERNION")
 
     def test_keep_framing_makes_the_live_pose_the_cameras_own(self):
         bpy.ops.dollyhand.keep_framing()
-        self.phone.receive("released")
+        self.phone.receive_message("released")
         bpy.ops.dollyhand.stop()
         self.assert_same_pose(self.get_camera_matrix(), self.live_matrix)
         self.assertIsNone(self.camera.animation_data)
@@ -96,14 +96,14 @@ class KeyedHoldTest(AddonTestCase):
         insert_keys(self.camera, "rotation_euler", {1: (1.2, 0, 0), 30: (1.4, 0, 1)})
         self.keyed_matrices = evaluate_matrices(self.camera, range(30, 0, -1))
         self.phone.send_pose(create_pan(-90))
-        self.phone.request("scrub", frame=30)
+        self.phone.send_and_flush("scrub", frame=30)
 
-    def test_rotation_only_hold_rides_the_dolly(self):
+    def test_rotation_only_hold_follows_the_keyed_location(self):
         self.assert_all_close(self.camera.location, (3, -2, 2))
         self.assert_all_close(self.camera.rotation_euler, (1.2, 0, -1.570796))
 
     def test_release_returns_to_the_keys_of_the_current_frame(self):
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assert_same_pose(self.get_camera_matrix(), self.keyed_matrices[30])
 
     def test_exporter_that_steps_through_frames_gets_the_keys(self):

@@ -16,7 +16,7 @@ class UndoTest(AddonTestCase):
         self.phone.record_take([*create_handheld_keys(), create_key(focal_mm=80)])
         bpy.ops.ed.undo()
         self.phone.send_pose(create_pan(40))
-        self.assertIn("Undo", self.phone.receive("released")["reason"])
+        self.assertIn("Undo", self.phone.receive_message("released")["reason"])
         self.assertEqual(len(bpy.data.actions), 0)
         self.assert_motion(self.camera, dict.fromkeys(range(1, 26), self.framing))
 
@@ -36,7 +36,7 @@ class UndoTest(AddonTestCase):
         self.assertEqual((self.camera.data.lens, len(bpy.data.actions)), (85, 0))
         self.assert_same_pose(self.get_camera_matrix(), self.framing)
 
-    def test_redo_brings_the_take_back(self):
+    def test_redo_restores_the_take(self):
         self.phone.record_take(create_handheld_keys())
         bpy.ops.ed.undo()
         bpy.ops.ed.redo()
@@ -45,9 +45,9 @@ class UndoTest(AddonTestCase):
     def test_next_take_after_an_undo_needs_no_new_selection(self):
         self.phone.record_take(create_handheld_keys())
         bpy.ops.ed.undo()
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         reply = self.phone.record_take(create_handheld_keys(speed=2))
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assertEqual(reply["name"], "Dollyhand Take 002")
         self.assert_take_on_timeline(self.framing, create_handheld_keys(speed=2))
 
@@ -70,10 +70,10 @@ class InterruptedTakeTest(AddonTestCase):
         self.phone.send_pose(create_pan(30))
         self.phone.send_keys(create_handheld_keys())
 
-    def assert_take_fails_whole(self, reason):
+    def assert_take_fails_atomically(self, reason):
         self.assertIn(reason, self.phone.end_take(24)["reason"])
-        self.assertIn(reason, self.phone.receive("released")["reason"])
-        self.phone.request("release")
+        self.assertIn(reason, self.phone.receive_message("released")["reason"])
+        self.phone.send_and_flush("release")
         self.assertEqual(len(bpy.data.actions), 0)
         self.assertFalse(self.phone.frame["playing"])
         self.assertFalse(self.scene.use_preview_range)
@@ -81,24 +81,24 @@ class InterruptedTakeTest(AddonTestCase):
     def test_undo(self):
         bpy.ops.ed.undo_push(message="Edit during the take")
         bpy.ops.ed.undo()
-        self.assert_take_fails_whole("Undo")
+        self.assert_take_fails_atomically("Undo")
         self.assert_same_pose(self.get_camera_matrix(), self.framing)
 
     def test_deleting_the_camera(self):
         bpy.data.objects.remove(self.camera)
-        self.assert_take_fails_whole("no longer in the scene")
+        self.assert_take_fails_atomically("no longer in the scene")
 
     def test_opening_another_file(self):
         previous_id = self.phone.scene["selected"]
         bpy.ops.wm.open_mainfile(filepath=self.path)
-        self.assert_take_fails_whole("Another file")
+        self.assert_take_fails_atomically("Another file")
         self.phone.wait_until(lambda: self.phone.scene["selected"] not in (None, previous_id))
         self.assert_records_exactly(create_handheld_keys())
 
     def test_saving_does_not_disturb_the_take(self):
         bpy.ops.wm.save_mainfile()
         self.assertEqual(self.phone.end_take(24)["t"], "take.done")
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assert_take_on_timeline(self.framing, create_handheld_keys())
 
     def test_stopping_frees_the_port_and_writes_nothing(self):

@@ -38,7 +38,7 @@ class LensTest(AddonTestCase):
     def test_lens_changes_stay_after_release(self):
         self.phone.send_pose()
         self.phone.change_lens(focalMm=85, dofOn=True, aperture=1.5, focusM=3)
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         dof = self.camera.data.dof
         actual = (self.camera.data.lens, dof.use_dof, dof.aperture_fstop, dof.focus_distance)
         self.assertEqual(actual, (85, True, 1.5, 3))
@@ -47,9 +47,9 @@ class LensTest(AddonTestCase):
         self.animate_zoom()
         self.phone.send_pose()
         self.phone.change_lens(focalMm=20)
-        self.phone.request("scrub", frame=30)
+        self.phone.send_and_flush("scrub", frame=30)
         self.assertEqual(self.camera.data.lens, 20)
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assertEqual(self.camera.data.lens, 100)
 
     def test_zoom_set_over_keys_before_a_take_is_recorded_as_seen(self):
@@ -58,14 +58,14 @@ class LensTest(AddonTestCase):
         self.phone.send_pose()
         self.phone.change_lens(focalMm=20)
         self.phone.record_take([create_key(focal_mm=20)] * 5)
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assert_all_close(evaluate_lens(self.camera, "lens", range(1, 31)), expected, 1e-4)
 
     def test_zoom_set_over_keys_with_live_off_is_recorded_as_seen(self):
         self.animate_zoom()
         self.phone.change_lens(focalMm=20)
         self.phone.record_take([create_key(focal_mm=20)] * 5)
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assertEqual(evaluate_lens(self.camera, "lens", ZOOM_FRAMES), [20] * 5)
 
     def test_zoom_that_a_scrub_has_reset_is_not_recorded(self):
@@ -73,7 +73,7 @@ class LensTest(AddonTestCase):
         expected = read_keyframes(self.camera.data, "lens")
         self.phone.change_lens(focalMm=20)
         for frame in (2, 1):
-            self.phone.request("scrub", frame=frame)
+            self.phone.send_and_flush("scrub", frame=frame)
         self.assertEqual(self.phone.record_take(create_pan_keys(5))["t"], "take.done")
         self.assertEqual(read_keyframes(self.camera.data, "lens"), expected)
 
@@ -108,7 +108,7 @@ class IneffectiveLensTest(AddonTestCase):
 
     def test_focus_change_with_a_focus_object_is_refused_at_once(self):
         self.phone.change_lens(focusM=3)
-        self.assertIn("Focus Object", self.phone.receive("released")["reason"])
+        self.assertIn("Focus Object", self.phone.receive_message("released")["reason"])
         self.assertEqual(self.camera.data.dof.focus_distance, 10)
 
     def test_focus_pull_with_a_focus_object_fails_the_take(self):

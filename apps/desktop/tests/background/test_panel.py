@@ -45,10 +45,10 @@ class PanelTest(AddonTestCase):
     def test_new_code_ends_a_lockout(self):
         phone = self.create_phone(plugin.server.port, self.poll_plugin)
         for _ in range(5):
-            phone.pair("wrong")
+            phone.send_pair("wrong")
         self.assertIn("Too many wrong codes", draw_panel_text())
         bpy.ops.dollyhand.new_code()
-        self.assertEqual(phone.pair(plugin.server.authenticator.code)["t"], "paired")
+        self.assertEqual(phone.send_pair(plugin.server.authenticator.code)["t"], "paired")
 
     def test_forget_disconnects_and_removes_the_phone(self):
         bpy.ops.dollyhand.forget_phone(phone_id=self.phone.id)

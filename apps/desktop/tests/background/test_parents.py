@@ -91,7 +91,7 @@ class ParentTest(AddonTestCase):
         key = create_handheld_keys()[-1]
         expected = compute_expected_matrix(evaluate_matrices(self.camera, [1])[1], key)
         self.phone.send_pose(key[:4], key[4:7])
-        self.phone.request("scrub", frame=20)
+        self.phone.send_and_flush("scrub", frame=20)
         self.assert_same_pose(self.get_camera_matrix(), expected)
 
     def test_clearing_the_parent_while_live_keeps_the_artists_framing(self):
@@ -103,7 +103,7 @@ class ParentTest(AddonTestCase):
                 self.phone.send_pose(key[:4], position)
                 self.camera.select_set(True)
                 bpy.ops.object.parent_clear(type="CLEAR_KEEP_TRANSFORM")
-                self.phone.request("release")
+                self.phone.send_and_flush("release")
                 self.assertIsNone(self.camera.parent)
                 self.assert_same_pose(self.get_camera_matrix(), framing)
 
@@ -111,7 +111,7 @@ class ParentTest(AddonTestCase):
         expected = self.camera.matrix_basis.copy()
         self.phone.send_pose(create_handheld_keys()[-1][:4])
         self.add_animated_parent(self.camera)
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.assertEqual(self.camera.matrix_basis, expected)
 
     def test_keyed_camera_and_parent_disabled_in_viewports(self):

@@ -17,7 +17,7 @@ class RefusalTest(AddonTestCase):
         framing, action_count = self.camera.matrix_basis.copy(), len(bpy.data.actions)
         self.phone.send_pose(create_pan(30))
         self.phone.begin_take()
-        self.assertEqual(self.phone.receive("take.failed")["reason"], problem)
+        self.assertEqual(self.phone.receive_message("take.failed")["reason"], problem)
         self.assertEqual((self.camera.matrix_basis, len(bpy.data.actions)), (framing, action_count))
 
     def add_location_curve(self):

@@ -66,7 +66,7 @@ class RotationTest(AddonTestCase):
         key = create_handheld_keys()[-1]
         for mode in ROTATION_MODES:
             with self.subTest(mode):
-                self.phone.request("release")
+                self.phone.send_and_flush("release")
                 self.prepare_camera(mode)
                 expected = compute_expected_matrix(self.get_camera_matrix(), key)
                 self.phone.send_pose(key[:4], key[4:7])
@@ -96,7 +96,7 @@ class RotationTest(AddonTestCase):
             key[:4] = [-component for component in key[:4]]
         self.assert_no_flip(keys)
 
-    def test_euler_angles_continue_from_a_wound_up_camera(self):
+    def test_euler_angles_continue_from_angles_above_360_degrees(self):
         self.camera.rotation_euler = (1.1, 0, 4 * math.pi + 0.8)
         self.record_take(create_pan_keys(3))
         self.assert_all_close(self.camera.rotation_euler, (1.1, 0, 4 * math.pi + 0.8))

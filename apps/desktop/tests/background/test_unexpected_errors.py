@@ -39,7 +39,7 @@ class UnexpectedErrorTest(AddonTestCase):
         self.assert_motion(self.camera, self.keyed_matrices)
 
     def end_take(self):
-        self.phone.request("take.end", take=self.phone.take_id, frames=24)
+        self.phone.send_and_flush("take.end", take=self.phone.take_id, frames=24)
 
     def test_error_in_a_message(self):
         with mock.patch.object(plugin.host, "set_lens", side_effect=ERROR):

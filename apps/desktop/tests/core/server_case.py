@@ -25,11 +25,11 @@ class SessionTestCase(ServerTestCase):
         super().setUp()
         self.camera = self.host.cameras["camera-1"]
         self.phone = self.connect_phone()
-        self.token = self.phone.pair(self.server.authenticator.code)["token"]
+        self.token = self.phone.send_pair(self.server.authenticator.code)["token"]
 
     def scan_scene(self):
-        self.clock.advance(1)
-        self.phone.synchronize()
+        self.clock.advance_time(1)
+        self.phone.flush_messages()
 
     def disconnect_phone(self):
         self.phone.close()

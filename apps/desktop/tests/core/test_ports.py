@@ -35,10 +35,10 @@ class PortsTest(ServerTestCase):
 
     def test_second_plugin_uses_a_later_port_and_both_accept_the_token(self):
         second = self.start_server(self.server.port, self.server.discovery.port)
-        token = self.connect_phone().pair(self.server.authenticator.code)["token"]
+        token = self.connect_phone().send_pair(self.server.authenticator.code)["token"]
         phone = self.create_phone(second.port, second.poll)
         self.assertGreater(phone.hello["port"], self.server.port)
-        self.assertEqual(phone.authenticate(token)["t"], "welcome")
+        self.assertEqual(phone.send_auth(token)["t"], "welcome")
 
     def test_second_plugin_takes_over_discovery_when_the_first_stops(self):
         discovery_port = self.server.discovery.port
@@ -46,7 +46,7 @@ class PortsTest(ServerTestCase):
         second.poll()
         self.assertIsNone(second.discovery.port)
         self.server.close()
-        self.clock.advance(2)
+        self.clock.advance_time(2)
         second.poll()
         self.assertEqual(second.discovery.port, discovery_port)
 

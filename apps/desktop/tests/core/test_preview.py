@@ -8,7 +8,7 @@ SIMULATED_DURATION_S = 300
 
 class PreviewPacerTest(unittest.TestCase):
     def render_preview(self, _camera_id, width, height):
-        self.clock.advance(self.draw_duration_s)
+        self.clock.advance_time(self.draw_duration_s)
         self.sizes.append((width, height))
         return b"jpeg"
 
@@ -19,7 +19,7 @@ class PreviewPacerTest(unittest.TestCase):
         pacer = PreviewPacer(self, self.clock)
         while self.clock() < SIMULATED_DURATION_S:
             pacer.render_due_frame("camera", aspect)
-            self.clock.advance(0.004)
+            self.clock.advance_time(0.004)
 
     def compute_time_share(self):
         return len(self.sizes) * self.draw_duration_s / SIMULATED_DURATION_S

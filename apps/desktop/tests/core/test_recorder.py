@@ -11,7 +11,7 @@ class RecorderTest(SessionTestCase):
 
     def assert_take_fails(self, frame_count, reason):
         self.assertRegex(self.phone.end_take(frame_count)["reason"], reason)
-        self.phone.synchronize()
+        self.phone.flush_messages()
         self.assertEqual(self.phone.list_messages("take.done", "take.failed"), [])
         self.assertEqual(self.host.takes, [])
         self.assertEqual(self.host.get_playhead(), Playhead(230, is_playing=False))

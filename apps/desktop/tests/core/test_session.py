@@ -24,13 +24,13 @@ class HoldTest(SessionTestCase):
         self.disconnect_phone()
         self.camera.pose = Pose(create_pan(90), ORIGIN)
         phone = self.connect_phone()
-        phone.authenticate(self.token)
+        phone.send_auth(self.token)
         phone.send_pose(create_pan(30))
         self.assert_all_close(self.get_orientation(), create_pan(30))
 
     def test_release_drops_the_anchor(self):
         self.phone.send_pose()
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.camera.pose = Pose(create_pan(90), ORIGIN)
         self.phone.send_pose(create_pan(30))
         self.assert_all_close(self.get_orientation(), create_pan(120))
@@ -39,9 +39,9 @@ class HoldTest(SessionTestCase):
         self.phone.send_pose()
         self.server.reclaim_camera("Undone.")
         self.phone.send_pose(create_pan(30))
-        self.assertEqual(self.phone.receive("released")["reason"], "Undone.")
+        self.assertEqual(self.phone.receive_message("released")["reason"], "Undone.")
         self.assertIsNone(self.host.hold)
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         self.phone.send_pose(create_pan(30))
         self.assert_all_close(self.get_orientation(), create_pan(30))
 
@@ -49,7 +49,7 @@ class HoldTest(SessionTestCase):
         self.phone.send_pose()
         self.camera.problem = "Remove the constraint."
         self.scan_scene()
-        self.assertEqual(self.phone.receive("released")["reason"], "Remove the constraint.")
+        self.assertEqual(self.phone.receive_message("released")["reason"], "Remove the constraint.")
 
     def test_deleted_camera_is_replaced_by_the_active_one_without_driving_it(self):
         self.phone.send_pose()
@@ -70,18 +70,18 @@ class MessageTest(SessionTestCase):
         for payload in (b'{"t":"future"}', b"{", b"[]", b'{"t":[]}', b"[" * 20_000):
             self.phone.protocol.send_text(payload)
         self.phone.protocol.send_binary(b'{"t":"play"}')
-        self.phone.synchronize()
+        self.phone.flush_messages()
         self.assertFalse(self.phone.frame["playing"])
 
     def test_fragmented_message_is_reassembled(self):
         self.phone.protocol.send_text(b'{"t":"scrub",', fin=False)
         self.phone.protocol.send_continuation(b'"frame":12}', fin=True)
-        self.phone.synchronize()
+        self.phone.flush_messages()
         self.assertEqual(self.phone.frame["frame"], 12)
 
     def test_scrub_is_clamped(self):
         for frame, expected in ((9999, 240), (-5, 1)):
-            self.phone.request("scrub", frame=frame)
+            self.phone.send_and_flush("scrub", frame=frame)
             self.assertEqual(self.phone.frame["frame"], expected)
 
     def test_unchanged_scene_is_sent_once(self):
@@ -101,7 +101,7 @@ class MessageTest(SessionTestCase):
         self.assertEqual(self.phone.get_selected_camera()["name"], "Wide")
 
     def test_preview_stops_at_the_requested_count(self):
-        self.phone.send("want", upTo=2)
+        self.phone.send_message("want", upTo=2)
         for _ in range(4):
             self.scan_scene()
         self.assertEqual(len(self.phone.jpegs), 2)
@@ -141,10 +141,10 @@ class LensTest(SessionTestCase):
         self.assertEqual(self.host.lens_changes, [{LensChannel.APERTURE: 8}])
 
     def test_animated_lens_is_reported_once_playback_stops(self):
-        self.phone.request("play")
+        self.phone.send_and_flush("play")
         self.set_host_focal(70)
         self.assertEqual(self.phone.get_selected_camera()["focalMm"], 35)
-        self.phone.request("pause")
+        self.phone.send_and_flush("pause")
         self.scan_scene()
         self.assertEqual(self.phone.get_selected_camera()["focalMm"], 70)
 
@@ -155,8 +155,8 @@ class RefusedLensChannelTest(SessionTestCase):
         self.camera.lens_problems = {LensChannel.FOCUS_M: "Focus is automatic."}
         self.scan_scene()
         self.phone.change_lens(focusM=3)
-        self.phone.receive("released")
-        self.phone.request("release")
+        self.phone.receive_message("released")
+        self.phone.send_and_flush("release")
         self.scan_scene()
 
     def test_repeating_the_refused_value_does_not_block_other_channels(self):
@@ -168,4 +168,4 @@ class RefusedLensChannelTest(SessionTestCase):
         self.phone.messages.clear()
         self.camera.lens_problems = {}
         self.scan_scene()
-        self.assertEqual(self.phone.receive("scene")["cameras"][0]["focusM"], 10)
+        self.assertEqual(self.phone.receive_message("scene")["cameras"][0]["focusM"], 10)

@@ -19,10 +19,10 @@ class PlaybackTest(WindowTestCase):
         return angles
 
     def test_play_and_pause(self):
-        self.phone.request("play")
+        self.phone.send_and_flush("play")
         self.phone.ping_until(lambda: self.phone.frame["frame"] > 3)
         self.assertTrue(self.phone.frame["playing"])
-        self.phone.request("pause")
+        self.phone.send_and_flush("pause")
         self.assertFalse(call_on_main_thread(lambda: bpy.context.screen.is_animation_playing))
 
     def test_take_plays_past_the_last_frame_and_returns_to_its_start(self):
@@ -30,7 +30,7 @@ class PlaybackTest(WindowTestCase):
         self.phone.ping_until(lambda: self.phone.frame["frame"] > 255)
         self.phone.send_keys(create_pan_keys(8))
         self.phone.end_take(8)
-        self.phone.synchronize()
+        self.phone.flush_messages()
         self.assertEqual(self.phone.frame, {"t": "frame", "frame": 248, "playing": False})
 
     def test_live_pose_overrides_keys_on_every_played_frame(self):
@@ -38,7 +38,7 @@ class PlaybackTest(WindowTestCase):
         call_on_main_thread(lambda: insert_keys(self.camera, "rotation_euler", keys))
         self.phone.send_pose(create_pan(-90))
         angles = self.record_angles_at("frame_change_post")
-        self.phone.request("play")
+        self.phone.send_and_flush("play")
         self.phone.ping_until(lambda: len(angles) >= 4)
         self.assert_all_close(angles[:4], [-1.570796] * 4)
 
@@ -53,7 +53,7 @@ class PlaybackTest(WindowTestCase):
         self.phone.send_pose(create_pan(90))
         angles = self.record_angles_at("render_pre")
         call_on_main_thread(start_render)
-        self.assertIn("render", self.phone.receive("released")["reason"])
+        self.assertIn("render", self.phone.receive_message("released")["reason"])
         self.phone.ping_until(
             lambda: not call_on_main_thread(lambda: bpy.app.is_job_running("RENDER"))
         )
@@ -64,8 +64,8 @@ class PlaybackTest(WindowTestCase):
             call_on_main_thread(lambda message=message: bpy.ops.ed.undo_push(message=message))
         self.phone.begin_take()
         call_on_main_thread(bpy.ops.ed.undo)
-        self.assertIn("Undo", self.phone.receive("take.failed")["reason"])
-        self.phone.request("release")
+        self.assertIn("Undo", self.phone.receive_message("take.failed")["reason"])
+        self.phone.send_and_flush("release")
         self.assertEqual(self.phone.record_take(create_pan_keys(8))["t"], "take.done")
 
     def test_disabling_the_addon_during_a_take_restores_the_scene(self):
@@ -84,6 +84,6 @@ class PlaybackTest(WindowTestCase):
     def test_timer_survives_opening_another_file_during_a_take(self):
         self.phone.begin_take()
         call_on_main_thread(self.load_default_scene)
-        self.assertIn("Another file", self.phone.receive("take.failed")["reason"])
-        self.phone.request("scrub", frame=7)
+        self.assertIn("Another file", self.phone.receive_message("take.failed")["reason"])
+        self.phone.send_and_flush("scrub", frame=7)
         self.assertEqual(self.phone.frame, {"t": "frame", "frame": 7, "playing": False})

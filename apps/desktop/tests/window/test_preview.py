@@ -43,7 +43,7 @@ def locate_cube(pixels):
 
 class PreviewTest(WindowTestCase):
     def fetch_preview(self):
-        self.phone.send("want", upTo=len(self.phone.jpegs) + 1)
+        self.phone.send_message("want", upTo=len(self.phone.jpegs) + 1)
         count = len(self.phone.jpegs)
         self.phone.ping_until(lambda: len(self.phone.jpegs) > count)
         path = self.create_directory() / "preview.jpg"
@@ -67,7 +67,7 @@ class PreviewTest(WindowTestCase):
         self.phone.select_camera("Camera")
         framing = call_on_main_thread(self.get_camera_matrix)
         self.phone.record_take(create_handheld_keys())
-        self.phone.request("release")
+        self.phone.send_and_flush("release")
         call_on_main_thread(lambda: self.assert_take_on_timeline(framing, create_handheld_keys()))
 
     def test_turning_left_and_up_moves_the_subject_right_and_down(self):
@@ -128,12 +128,12 @@ class PreviewTest(WindowTestCase):
                 area.spaces.active.shading.type = "RENDERED"
 
         self.edit_scene(use_rendered_shading_everywhere)
-        self.phone.request("want", upTo=1)
+        self.phone.send_and_flush("want", upTo=1)
         self.assert_take_records()
         self.assertEqual(self.phone.jpegs, [])
         self.assertIn("Open a 3D Viewport", plugin.host.preview_problem)
 
-    def test_slow_draw_shrinks_the_preview_and_takes_go_on(self):
+    def test_slow_draw_shrinks_the_preview_and_takes_still_record(self):
         render_jpeg = viewport.render_jpeg
 
         def render_slowly(*arguments):
@@ -142,13 +142,13 @@ class PreviewTest(WindowTestCase):
 
         with mock.patch.object(viewport, "render_jpeg", render_slowly):
             heights = [len(self.fetch_preview()) for _ in range(3)]
-            self.phone.send("want", upTo=100)
+            self.phone.send_message("want", upTo=100)
             self.assert_take_records()
         self.assertEqual(heights, [360, 360, 270])
 
     def test_failed_draw_pauses_only_the_preview(self):
         with mock.patch.object(viewport, "render_jpeg", side_effect=OSError("disk full")):
-            self.phone.request("want", upTo=1)
+            self.phone.send_and_flush("want", upTo=1)
             self.assert_take_records()
             self.assertEqual(call_on_main_thread(lambda: plugin.host.preview_problem), "disk full")
 

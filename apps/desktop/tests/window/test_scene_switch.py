@@ -21,7 +21,7 @@ class SceneSwitchTest(WindowTestCase):
         scene.frame_current = 100
         bpy.context.window.scene = scene
 
-    def test_take_fails_whole(self):
+    def test_take_fails_atomically(self):
         self.assertIn("Another scene", self.reply.get("reason", ""))
         self.assertEqual(call_on_main_thread(lambda: len(bpy.data.actions)), 0)
 
