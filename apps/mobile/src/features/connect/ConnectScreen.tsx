@@ -20,6 +20,7 @@ import { ConnectFailureBanner } from './ConnectFailureBanner';
 import { NetworkBanner } from './NetworkBanner';
 import { useConnect } from './useConnect';
 import { useDiscovery } from './useDiscovery';
+import { Wordmark } from './Wordmark';
 
 const isReconnectingAtom = atom((get) => {
   const session = get(sessionAtom);
@@ -99,7 +100,7 @@ export function ConnectScreen(): ReactElement {
   }
 
   return (
-    <ScreenFrame title="Connect">
+    <ScreenFrame title="Connect" headerAccessory={<Wordmark />}>
       <FlatList
         ref={listRef}
         data={entries}

@@ -9,6 +9,7 @@ import { ThemedText } from './ThemedText';
 
 interface ScreenProps {
   title?: string;
+  headerAccessory?: ReactNode;
   onBack?: () => void;
   children: ReactNode;
 }
@@ -20,7 +21,12 @@ export function useColumnStyle(): ViewStyle {
 }
 
 /** A background and a header, for a screen that brings its own list. */
-export function ScreenFrame({ title, onBack, children }: ScreenProps): ReactElement {
+export function ScreenFrame({
+  title,
+  headerAccessory,
+  onBack,
+  children,
+}: ScreenProps): ReactElement {
   const { colors } = useTheme();
   return (
     <SafeAreaView
@@ -37,6 +43,7 @@ export function ScreenFrame({ title, onBack, children }: ScreenProps): ReactElem
           >
             {title}
           </ThemedText>
+          {headerAccessory}
         </View>
       )}
       {children}
@@ -64,6 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   header: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: space.lg,
