@@ -37,6 +37,8 @@ test('a 10 s pan of 90° lands in Blender as one true key a frame', async ({
 }, testInfo) => {
   const anchor = await blender.evaluatePython<Quat>('readback.read_camera_rotation()');
   const motion = await app.startMotion();
+  // The filter's gyroscope bias estimate needs a few seconds at rest to converge.
+  await app.feedSamples(motion.holdStill(4));
   await expect(app.getPreview()).toBeVisible();
   await app.page.screenshot({ path: testInfo.outputPath('blender-preview.png') });
   await app.recordTake(motion.turnTo(fromDegrees(90), 10));
