@@ -5,7 +5,7 @@ import type { Hello, PluginMessage } from './messages';
 import { computeProof } from './proof';
 import type { Address, Clock, OpenSocket, Unsubscribe } from './transport';
 
-export const HANDSHAKE_TIMEOUT_MS = 5000;
+const HANDSHAKE_TIMEOUT_MS = 5000;
 
 export type Credential = { code: string } | { token: string };
 

@@ -7,7 +7,7 @@ import { PositionIntegrator } from './positionIntegrator';
 import { fromPanTiltRoll, IDENTITY, multiply, slerp, toRadians, ZERO_VECTOR } from './quaternion';
 import type { ImuSample, Quat, ScreenRotationDeg, TrackerSample } from './types';
 
-export const POSE_RATE_HZ = 60;
+const POSE_RATE_HZ = 60;
 /** A longer gap between samples is not interpolated. */
 export const MAX_SAMPLE_GAP_SEC = 0.5;
 

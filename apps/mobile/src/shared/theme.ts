@@ -46,7 +46,7 @@ export interface Theme {
 }
 
 export const darkTheme: Theme = { scheme: 'dark', colors: darkColors };
-export const lightTheme: Theme = { scheme: 'light', colors: lightColors };
+const lightTheme: Theme = { scheme: 'light', colors: lightColors };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const cornerRadius = { group: 14, sheet: 24, round: 999 } as const;

@@ -7,6 +7,7 @@ import { type AppDocument, parseDocument } from '@shell/document/schema';
 import { FakeClock, flushPromises } from '../../../../../test/support/fakeClock';
 import { FakeDevice, MemoryStore } from '../../../../../test/support/fakeDevice';
 import { startPairedApp } from '../../../../../test/support/headlessApp';
+import { MotionScript } from '../../../../../test/support/motionScript';
 import { watchAdAtom } from './ads';
 
 /** Keeps every document ever written, since the app could be killed after any of them. */
@@ -19,11 +20,15 @@ class AuditedStore extends MemoryStore {
   }
 }
 
+/** Low, so that the run stays quick. The pose stream interpolates to 60 Hz. */
+const SENSOR_RATE_HZ = 7;
+
 const toMs = (seconds: number) => Math.round(seconds * 1000);
 
 /** The real app, and a count of rewards and complete takes kept outside it. */
 class Simulation {
   private app!: Awaited<ReturnType<typeof startPairedApp>>;
+  private motion!: MotionScript;
   private storage = new AuditedStore();
   private date = new Date(2027, 0, 8, 12);
   private rewardCount = 0;
@@ -36,16 +41,12 @@ class Simulation {
     clock.setDate(this.date);
     this.storage = new AuditedStore(new Map(this.storage.items));
     this.app = await startPairedApp({ clock, device: new FakeDevice(this.storage) });
+    this.motion = new MotionScript(undefined, SENSOR_RATE_HZ);
   }
 
   record(durationSec: number) {
     this.app.session.startTake();
-    // Every 30th sample: the stream interpolates, and the run stays quick.
-    this.app.device.feedSamples(
-      this.app.motion
-        .holdStill(durationSec)
-        .filter((_, index, all) => index % 30 === 0 || index === all.length - 1),
-    );
+    this.app.device.feedSamples(this.motion.holdStill(durationSec));
   }
 
   release() {

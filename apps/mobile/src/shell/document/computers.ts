@@ -8,7 +8,7 @@ import type { AppDocument, Computer, ControlSettings } from './schema';
 export const MAX_COMPUTERS = 100;
 export const TOKEN_SLOTS = Array.from({ length: MAX_COMPUTERS }, (_, slot) => slot);
 
-export const DEFAULT_SETTINGS: ControlSettings = {
+const DEFAULT_SETTINGS: ControlSettings = {
   smoothing: 50,
   posScale: 1,
   lockX: false,

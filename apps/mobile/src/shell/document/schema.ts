@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { hostAppSchema, osSchema, portSchema } from '@link/messages';
 
-export const DOCUMENT_VERSION = 1;
-export const INITIAL_CREDIT_SEC = 30;
+const DOCUMENT_VERSION = 1;
+const INITIAL_CREDIT_SEC = 30;
 
 const nonNegativeSchema = v.pipe(v.number(), v.minValue(0));
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
