@@ -107,6 +107,20 @@ for (const { viewport, colorScheme } of VARIANTS) {
       await expectAccessibleScreen(page, 'connect-blocked');
     });
 
+    test('error screen', async ({ app, page }) => {
+      await page.addInitScript(() => {
+        const throwError = () => {
+          throw new Error('The ad provider crashed.');
+        };
+        globalThis.dollyhandTest = {
+          services: { rewardedAds: { isReady: throwError, show: throwError } },
+        };
+      });
+      await app.open({ path: '/account' });
+      await app.expectText('Something went wrong');
+      await expectAccessibleScreen(page, 'error');
+    });
+
     test('Camera and Takes', async ({ app, page, launchPaired }) => {
       const takes = [buildTake(1, { status: 'failed' }), buildTake(2)];
       const document = { computers: [buildComputer(0)], takes, wallet: { secondsRemaining: 14 } };
