@@ -50,7 +50,7 @@ export const replaceUnreadableDocumentAtom = atom(null, async (get, set) => {
   set(resetDocumentAtom);
 });
 
-/** Resolves false if a removal failed; the queues keep retrying it. Rejects if nothing was erased. */
+/** A failed removal is reported and retried like any write. Rejects if nothing was erased. */
 export const eraseStoredDataAtom = atom(null, async (get, set) => {
   const { services, storageQueue, secureQueue } = get(runtimeAtom);
   // Highest index first, so that an interrupted erase leaves the remaining backups listable.
@@ -62,5 +62,5 @@ export const eraseStoredDataAtom = atom(null, async (get, set) => {
     storageQueue.write(key, () => null);
   }
   set(resetDocumentAtom);
-  return set(flushWritesAtom);
+  await set(flushWritesAtom);
 });

@@ -37,8 +37,7 @@ export const hasWriteFailedAtom = atom(
 
 export const flushWritesAtom = atom(null, async (get) => {
   const { storageQueue, secureQueue } = get(runtimeAtom);
-  const results = await Promise.all([storageQueue.flush(), secureQueue.flush()]);
-  return results.every(Boolean);
+  await Promise.all([storageQueue.flush(), secureQueue.flush()]);
 });
 
 export function createStoreWithServices(services: Services): Store {

@@ -9,7 +9,7 @@ type Serializer = () => string | null;
 /** Writes one key at a time, keeps only the newest value of each, and retries until it succeeds. */
 export class WriteQueue {
   private readonly pendingWrites = new Map<string, Serializer>();
-  private activeFlush: Promise<boolean> = Promise.resolve(true);
+  private activeFlush: Promise<void> = Promise.resolve();
   private cancelScheduledFlush: Unsubscribe | null = null;
 
   constructor(
@@ -33,8 +33,8 @@ export class WriteQueue {
     }
   }
 
-  /** Resolves true once every pending write is stored, or false if one failed. */
-  flush(): Promise<boolean> {
+  /** Resolves once every pending write is stored or one has failed; `onFlush` reports which. */
+  flush(): Promise<void> {
     this.cancelScheduledFlush?.();
     this.activeFlush = this.activeFlush.then(() => this.storePendingWrites());
     return this.activeFlush;
@@ -45,7 +45,7 @@ export class WriteQueue {
     this.cancelScheduledFlush = this.clock.setTimeout(() => void this.flush(), delayMs);
   }
 
-  private async storePendingWrites(): Promise<boolean> {
+  private async storePendingWrites(): Promise<void> {
     try {
       for (const [key, serialize] of [...this.pendingWrites]) {
         const text = serialize();
@@ -57,9 +57,8 @@ export class WriteQueue {
     } catch {
       this.onFlush(true);
       this.scheduleFlush(RETRY_DELAY_MS);
-      return false;
+      return;
     }
     this.onFlush(false);
-    return true;
   }
 }
