@@ -3,11 +3,12 @@ import { createSocket } from 'node:dgram';
 import * as v from 'valibot';
 import type { WebSocket } from 'ws';
 
+import { BROADCAST_IP } from '@link/limits';
+
 import { hasLoopbackOrNoOrigin, LOOPBACK_IP } from '../plugin/network/addresses';
 import { listenOnPort } from '../plugin/network/webSocketListener';
 import type { IncomingDatagram, OutgoingDatagram } from './relayProtocol';
 
-const BROADCAST_IP = '255.255.255.255';
 const MAX_MESSAGE_BYTES = 16 * 1024;
 
 const deliverableDatagramSchema = v.pipe(

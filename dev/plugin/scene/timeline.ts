@@ -1,5 +1,7 @@
 import { performance } from 'node:perf_hooks';
 
+import { clamp } from '@shared/math';
+
 const START_FRAME = 1;
 const END_FRAME = 240;
 const FRAME_COUNT = END_FRAME - START_FRAME + 1;
@@ -48,6 +50,6 @@ export class Timeline {
   }
 
   scrubTo(frame: number): void {
-    this.setMode(this.mode, Math.min(Math.max(Math.round(frame), START_FRAME), END_FRAME));
+    this.setMode(this.mode, clamp(Math.round(frame), START_FRAME, END_FRAME));
   }
 }

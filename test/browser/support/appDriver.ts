@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { ImuSample } from '@motion/types';
+import { clamp } from '@shared/math';
 import type { AppDocument } from '@shell/document/schema';
 import { DOCUMENT_KEY } from '@shell/storage/keys';
 
@@ -203,7 +204,7 @@ export class AppDriver {
     const slider = this.getSlider(name);
     await slider.hover();
     const { width, height } = (await slider.boundingBox())!;
-    const x = Math.min(width - 1, Math.max(1, width * fraction));
+    const x = clamp(width * fraction, 1, width - 1);
     await slider.click({ position: { x, y: height / 2 } });
   }
 

@@ -1,9 +1,8 @@
 import { getHelloPluginKey } from './identity';
-import { DISCOVERY_PORT, exceedsByteLimit, MAX_DATAGRAM_BYTES } from './limits';
+import { BROADCAST_IP, DISCOVERY_PORT, exceedsByteLimit, MAX_DATAGRAM_BYTES } from './limits';
 import { type Hello, parsePluginMessage } from './messages';
 import type { Clock, OpenDatagramSocket } from './transport';
 
-const BROADCAST_IP = '255.255.255.255';
 const DISCOVER_TEXT = JSON.stringify({ t: 'discover' });
 const REPLY_TIMEOUT_MS = 1000;
 const ROUND_PAUSE_MS = 500;

@@ -1,5 +1,6 @@
 export const DEFAULT_PORT = 47800;
 export const DISCOVERY_PORT = 47801;
+export const BROADCAST_IP = '255.255.255.255';
 
 export const MAX_DATAGRAM_BYTES = 2 * 1024;
 export const MAX_HANDSHAKE_TEXT_BYTES = 4 * 1024;

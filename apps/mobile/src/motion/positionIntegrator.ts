@@ -1,5 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
+import { clamp } from '@shared/math';
+
 import { getHeading } from './heading';
 import {
   IDENTITY,
@@ -56,7 +58,7 @@ export class PositionIntegrator {
 
   getPosition(timeSec: number): Vec3 {
     const fraction = (timeSec - this.startTimeSec) / INTERPOLATION_SEC;
-    return lerpVector(this.startPosition, this.targetPosition, Math.min(1, Math.max(0, fraction)));
+    return lerpVector(this.startPosition, this.targetPosition, clamp(fraction, 0, 1));
   }
 
   private updateAlignment(sample: TrackerSample, deviceOrientation: Quat): void {

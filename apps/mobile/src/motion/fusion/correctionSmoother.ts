@@ -1,5 +1,7 @@
 import { quat, vec3 } from 'gl-matrix';
 
+import { clamp } from '@shared/math';
+
 import { invert, toRadians } from '../quaternion';
 import type { Quat, Vec3 } from '../types';
 import { setFromRotationVector, setLevelingVector } from './algebra';
@@ -47,7 +49,7 @@ export class CorrectionSmoother {
 
   private releaseHeading(fraction: number, maxAngle: number): void {
     const { offset, turn } = this;
-    const angle = Math.max(-maxAngle, Math.min(maxAngle, this.pendingHeadingRad * fraction));
+    const angle = clamp(this.pendingHeadingRad * fraction, -maxAngle, maxAngle);
     this.pendingHeadingRad -= angle;
     quat.multiply(offset, quat.setAxisAngle(turn, WORLD_UP, angle), offset);
   }
